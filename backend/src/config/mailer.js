@@ -1,0 +1,15 @@
+import nodemailer from 'nodemailer';
+
+const SMTP_TIMEOUT_MS = 8000;
+
+export function createMailer(config) {
+  return nodemailer.createTransport(
+    {
+      url: config.smtpUrl,
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      greetingTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
+    },
+    { from: config.mailFrom },
+  );
+}

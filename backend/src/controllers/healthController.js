@@ -1,0 +1,3 @@
+export function getHealth(request, response) {
+  response.json({ status: 'ok' });
+}

@@ -1,0 +1,20 @@
+export function getUserRoom(userId) {
+  return `user:${userId}`;
+}
+
+export function getSessionRoom(sessionId) {
+  return `session:${sessionId}`;
+}
+
+/** Returns the interface through which services reach sockets on every server process. */
+export function createEventPublisher(socketServer) {
+  return {
+    publishToUser(userId, eventName, payload) {
+      socketServer.to(getUserRoom(userId)).emit(eventName, payload);
+    },
+
+    disconnectSession(sessionId) {
+      socketServer.in(getSessionRoom(sessionId)).disconnectSockets(true);
+    },
+  };
+}

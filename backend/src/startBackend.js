@@ -1,0 +1,42 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import { buildExpressApp } from './app.js';
+import { createLogger } from './config/logger.js';
+import { createMailer } from './config/mailer.js';
+import { createMediaStorage } from './config/mediaStorage.js';
+import { createPool } from './config/pool.js';
+import { startJobRunner } from './jobs/jobRunner.js';
+import { createEventPublisher } from './realtime/eventPublisher.js';
+import { createSocketServer, registerSocketHandlers } from './realtime/socketServer.js';
+
+/** Starts the HTTP server, the socket server and the job runner. Returns `{ port, dependencies, stop }`. */
+export async function startBackend(config) {
+  const logger = createLogger(config);
+  const pool = createPool(config, logger);
+  const socketServer = createSocketServer({ pool, logger });
+  const dependencies = {
+    config,
+    logger,
+    pool,
+    mailer: createMailer(config),
+    mediaStorage: createMediaStorage(config),
+    eventPublisher: createEventPublisher(socketServer),
+  };
+
+  const jobRunner = config.jobConcurrency > 0 ? await startJobRunner(dependencies) : null;
+
+  const httpServer = http.createServer(buildExpressApp(dependencies));
+  registerSocketHandlers(dependencies, socketServer);
+  socketServer.attach(httpServer);
+  await once(httpServer.listen(config.port, config.host), 'listening');
+  const { port } = httpServer.address();
+  logger.info({ host: config.host, port }, 'server listening');
+
+  async function stopBackend() {
+    await socketServer.close();
+    await jobRunner?.stop();
+    await pool.end();
+  }
+
+  return { port, dependencies, stop: stopBackend };
+}

@@ -1,0 +1,1 @@
+export const GAZETTEER_TEMPLATE = { name: 'empty' };

@@ -1,0 +1,80 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { createLogger } from '../../src/config/logger.js';
+import { applyMigrations, MIGRATIONS_DIRECTORY } from '../../src/config/migrations.js';
+import { createPool } from '../../src/config/pool.js';
+
+// Tests use only the server and role in DATABASE_URL, never the database that it names.
+const SERVER_URL = process.env.DATABASE_URL ?? 'postgres://127.0.0.1:5432';
+
+export function getDatabaseUrl(databaseName) {
+  const url = new URL(SERVER_URL);
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
+/** Calls `operation` with a pool for `databaseName`, and closes the pool afterwards. */
+export async function runWithPool(databaseName, operation) {
+  const config = { databaseUrl: getDatabaseUrl(databaseName), databasePoolSize: 2, logLevel: 'silent' };
+  const pool = createPool(config, createLogger(config));
+  try {
+    return await operation(pool);
+  } finally {
+    await pool.end();
+  }
+}
+
+function hashMigrations() {
+  const hash = createHash('sha256');
+  for (const fileName of readdirSync(MIGRATIONS_DIRECTORY)) {
+    hash.update(readFileSync(path.join(MIGRATIONS_DIRECTORY, fileName)));
+  }
+  return hash.digest('hex').slice(0, 12);
+}
+
+// The template is renamed last, so that an interrupted build is never used.
+async function buildTemplate(adminClient, templateName, populateDatabase) {
+  const partialName = `${templateName}_partial`;
+  await adminClient.query(`DROP DATABASE IF EXISTS ${partialName}`);
+  await adminClient.query(`CREATE DATABASE ${partialName} TEMPLATE template0 ENCODING 'UTF8'`);
+  await runWithPool(partialName, async (pool) => {
+    await applyMigrations(pool);
+    await populateDatabase?.(pool);
+  });
+  await adminClient.query(`ALTER DATABASE ${partialName} RENAME TO ${templateName}`);
+}
+
+async function ensureTemplate(adminPool, { name, populateDatabase }) {
+  const templateName = `chairwell_template_${name}_${hashMigrations()}`;
+  const client = await adminPool.connect();
+  try {
+    // Test files run in parallel processes; the first builds the template while the others wait.
+    await client.query('SELECT pg_advisory_lock(hashtext($1))', [templateName]);
+    const { rowCount } = await client.query('SELECT FROM pg_database WHERE datname = $1', [templateName]);
+    if (rowCount === 0) {
+      await buildTemplate(client, templateName, populateDatabase);
+    }
+    return templateName;
+  } finally {
+    // Destroying the connection releases the advisory lock.
+    client.release(true);
+  }
+}
+
+/**
+ * Clones a migrated template and returns `{ name, url, drop }`. `template` is `{ name, populateDatabase? }`,
+ * and is built once for each version of the migrations.
+ */
+export async function createTestDatabase(template = { name: 'empty' }) {
+  const name = `chairwell_test_${randomUUID().replaceAll('-', '')}`;
+  await runWithPool('postgres', async (pool) => {
+    const templateName = await ensureTemplate(pool, template);
+    await pool.query(`CREATE DATABASE ${name} TEMPLATE ${templateName}`);
+  });
+  return {
+    name,
+    url: getDatabaseUrl(name),
+    drop: () => runWithPool('postgres', (pool) => pool.query(`DROP DATABASE ${name}`)),
+  };
+}
