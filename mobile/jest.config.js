@@ -1,0 +1,30 @@
+const ESM_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@maplibre',
+  'standard-navigation',
+  'supercluster',
+  'kdbush',
+];
+
+function buildProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/test/**/*.test.js', `<rootDir>/test/**/*.test.${platform}.js`],
+    testEnvironment: '<rootDir>/test/support/BackendEnvironment.mjs',
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.js'],
+    resolver: 'react-native-worklets/jest/resolver',
+    // The React Native build of axios needs XMLHttpRequest, which Jest's environment lacks.
+    moduleNameMapper: { '^axios$': require.resolve('axios') },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
+      '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+      '/backend/',
+    ],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(buildProject), testTimeout: 120_000 };

@@ -1,0 +1,12 @@
+import { Appearance, Linking, Platform, Share } from 'react-native';
+
+export const system = {
+  openSettings: () => Linking.openSettings(),
+
+  /** Applies `theme` to native views, such as the keyboard and the pickers. */
+  setColorScheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+
+  // Android ignores `url`, so there the link is part of `message`.
+  shareLink: ({ message, url }) =>
+    Share.share(Platform.OS === 'ios' ? { message, url } : { message: `${message}\n${url}` }),
+};

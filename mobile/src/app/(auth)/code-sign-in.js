@@ -1,0 +1,5 @@
+import { EmailCodeFlow } from '../../components/auth/EmailCodeFlow';
+
+export default function CodeSignInScreen() {
+  return <EmailCodeFlow flowName="codeSignIn" />;
+}

@@ -1,0 +1,20 @@
+import { Stack } from 'expo-router';
+import { useSession } from '../../hooks/useSession';
+
+export default function MainLayout() {
+  const { user } = useSession();
+  // Screens in this group assume a user, so they unmount in the same render that signs out.
+  if (!user) {
+    return null;
+  }
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={user.role === 'pro'}>
+        <Stack.Screen name="(pro)" />
+      </Stack.Protected>
+      <Stack.Protected guard={user.role === 'owner'}>
+        <Stack.Screen name="(owner)" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,52 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { AppThemeProvider } from '../components/navigation/AppThemeProvider';
+import { RootStack } from '../components/navigation/RootStack';
+import { ToastHost } from '../components/ui/ToastHost';
+import { useServices } from '../context/ServicesContext';
+import { useSession } from '../hooks/useSession';
+import { fontAssets } from '../theme';
+
+SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout() {
+  const { i18n, queryClient, restoreState, startServices } = useServices();
+  const { isRestored } = useSession();
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
+  const isReady = isRestored && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    restoreState();
+  }, [restoreState]);
+
+  useEffect(() => {
+    if (isReady) {
+      SplashScreen.hide();
+      return startServices();
+    }
+  }, [isReady, startServices]);
+
+  if (!isReady) {
+    return null;
+  }
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <I18nextProvider i18n={i18n}>
+            <AppThemeProvider>
+              <RootStack />
+              <ToastHost />
+            </AppThemeProvider>
+          </I18nextProvider>
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,38 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import logoImage from '../../../assets/logo.png';
+import { useTheme } from '../../context/ThemeContext';
+import { spacing } from '../../theme';
+import { Column } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { LanguagePicker } from './LanguagePicker';
+
+export function WelcomeBanner() {
+  const { t } = useTranslation('auth');
+  const { colors } = useTheme();
+  return (
+    <View>
+      <Column gap="xs" style={[styles.brand, { backgroundColor: colors.navy }]}>
+        <LanguagePicker />
+        <Image source={logoImage} accessibilityLabel="" style={styles.logo} />
+        <Text variant="wordmark" color="onNavy" role="heading">
+          {t('common:appName')}
+        </Text>
+        <Text color="onNavyVariant" align="center">
+          {t('welcome.tagline')}
+        </Text>
+      </Column>
+      <Svg width="100%" height={120} viewBox="0 0 100 120" preserveAspectRatio="none" aria-hidden>
+        <Path d="M0 1H100V84Q50 140 0 112Z" fill={colors.primary} />
+        <Path d="M0 0H100V8Q62 52 0 36Z" fill={colors.navy} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { alignItems: 'center', paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  logo: { width: 72, height: 72, marginBottom: spacing.xs },
+});

@@ -1,0 +1,3 @@
+export function createChatService() {
+  return { startService: () => () => {} };
+}

@@ -1,0 +1,73 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  removeOldestQuery,
+} from '@tanstack/react-query-persist-client';
+import { millisecondsInDay } from 'date-fns/constants';
+
+const CACHE_MAX_AGE_MS = 14 * millisecondsInDay;
+const STALE_TIME_MS = 15_000;
+// Android cannot read back an AsyncStorage value over 2 MB, and a character takes up to 3 bytes.
+const MAX_CACHE_LENGTH = 650_000;
+
+function shouldRetryQuery(failureCount, error) {
+  const isClientError = error.status >= 400 && error.status < 500;
+  return !isClientError && failureCount < 1;
+}
+
+/** Throwing makes the persister call `removeOldestQuery` and try again. */
+function serializeCache(cache) {
+  const json = JSON.stringify(cache);
+  if (json.length > MAX_CACHE_LENGTH) {
+    throw new RangeError(`cache length ${json.length} exceeds ${MAX_CACHE_LENGTH}`);
+  }
+  return json;
+}
+
+export function createQueryCache(sessionService) {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { gcTime: CACHE_MAX_AGE_MS, staleTime: STALE_TIME_MS, retry: shouldRetryQuery },
+      // An offline mutation fails at once instead of running later, and its variables are not retained.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  const persister = createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'chairwell.queries',
+    serialize: serializeCache,
+    retry: removeOldestQuery,
+  });
+
+  sessionService.registerAccountData({
+    // A failed restore discards the stored cache, and the app starts without it.
+    restore: () =>
+      persistQueryClientRestore({ queryClient, persister, maxAge: CACHE_MAX_AGE_MS }).catch(() => {}),
+    clear: () => {
+      queryClient.clear();
+      return persister.removeClient();
+    },
+  });
+
+  function startPersistence() {
+    return persistQueryClientSubscribe({
+      queryClient,
+      persister,
+      dehydrateOptions: {
+        // The default omits a query whose last refetch failed, although it still has data.
+        shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.isTransient,
+        shouldDehydrateMutation: () => false,
+      },
+    });
+  }
+
+  return { queryClient, startPersistence };
+}
+
+/** Refetches every query whose key starts with one of `resources`. */
+export function invalidateResources(queryClient, resources) {
+  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => resources.includes(queryKey[0]) });
+}

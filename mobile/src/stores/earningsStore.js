@@ -1,0 +1,5 @@
+import { createPersistedStore } from './createPersistedStore';
+
+export function createEarningsStore() {
+  return createPersistedStore('earnings', () => ({}));
+}

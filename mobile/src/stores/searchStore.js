@@ -1,0 +1,5 @@
+import { createPersistedStore } from './createPersistedStore';
+
+export function createSearchStore() {
+  return createPersistedStore('search', () => ({}));
+}

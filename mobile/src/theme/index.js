@@ -1,0 +1,5 @@
+export { colorSchemes, tones } from './colors';
+export { radius } from './radius';
+export { shadows } from './shadows';
+export { MIN_TOUCH_SIZE, spacing } from './spacing';
+export { fontAssets, typography } from './typography';

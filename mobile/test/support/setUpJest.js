@@ -1,0 +1,36 @@
+import timers from 'node:timers';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () => require('./fakeNetInfo').fakeNetInfo);
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-localization', () => {
+  const getLocales = jest.fn();
+  return { getLocales, useLocales: getLocales, getCalendars: () => [{ timeZone: 'America/Chicago' }] };
+});
+
+// The router's testing library mocks Reanimated, and that mock breaks react-native-sortables.
+require('expo-router/testing-library');
+jest.dontMock('react-native-reanimated');
+require('react-native-reanimated').setUpTests();
+
+// The cache's 14-day garbage collection timers would keep the process alive.
+timeoutManager.setTimeoutProvider({
+  ...timers,
+  setTimeout: (callback, delayMs) => timers.setTimeout(callback, delayMs).unref(),
+});
+
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(async () => {
+  // Responses from the real backend arrive at any time, so state updates cannot be wrapped in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  require('expo-localization').getLocales.mockReturnValue([{ languageCode: 'en', regionCode: 'US' }]);
+  require('./fakeNetInfo').setNetworkConnected(true);
+  await AsyncStorage.clear();
+});
