@@ -22,7 +22,6 @@ function buildProject(platform) {
     transformIgnorePatterns: [
       `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
       '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
-      '/backend/',
     ],
   };
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { parsePickerValue } from '../../src/utils/pickerValues';
 
 async function pressControl(role, name) {
   // An open sheet or dialog is rendered last, above any control with the same name.
@@ -21,4 +22,11 @@ export async function fillField(label, text) {
 
 export function findHeading(name) {
   return screen.findByRole('heading', { name });
+}
+
+/** Sets the DateField named `label` to `value`, which is "YYYY-MM-DD" or "HH:mm". */
+export async function pickDate(label, value) {
+  await pressButton(new RegExp(`^${label.replace(/[()]/g, '\\$&')}: `));
+  const picker = await screen.findByTestId('date-picker');
+  fireEvent(picker, 'confirm', parsePickerValue(value, picker.props.mode));
 }

@@ -1,3 +1,5 @@
-export function DatePicker() {
-  return null;
+import { View } from 'react-native';
+
+export function DatePicker(pickerProps) {
+  return <View testID="date-picker" {...pickerProps} />;
 }
