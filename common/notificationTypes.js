@@ -1,6 +1,25 @@
 export const NOTIFICATION_CATEGORIES = ['applications', 'messages', 'listings', 'alerts'];
 
+/** No type is in "messages", because a conversation has its own unread count. */
+export const CATEGORIES_BY_NOTIFICATION_TYPE = {
+  application_submitted: 'applications',
+  application_status_changed: 'applications',
+  interview_proposed: 'applications',
+  interview_scheduled: 'applications',
+  interview_cancelled: 'applications',
+  applicants_waiting: 'applications',
+  listing_ended: 'applications',
+  listing_expiring: 'listings',
+  listing_expired: 'listings',
+  saved_search_match: 'alerts',
+};
+
 /** A `channel` ("device" or "email") is enabled until the user disables it for the `category`. */
 export function isChannelEnabled(notificationSettings, category, channel) {
   return notificationSettings[category]?.[channel] ?? true;
+}
+
+/** Returns the key of a notification's text in the `notifications` namespace of the app and the server. */
+export function getNotificationTextKey({ type, details }) {
+  return type === 'application_status_changed' ? `statuses.${details.status}` : `types.${type}`;
 }

@@ -1,18 +1,74 @@
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import { buildNotBlockedCondition } from './blockModel.js';
-import { queryRow } from './database.js';
+import { executeStatement, queryRow, queryRows } from './database.js';
+import {
+  NOTIFICATION_COLUMNS,
+  NOTIFICATION_IS_UNBLOCKED,
+  NOTIFICATION_JOINS,
+} from './notificationFragments.js';
 
-/** Returns the new notification, or null if there is a block between `userId` and `actorId`. */
-export function insertNotification(
+// The badge shows "99+" for any larger count.
+const MAX_UNREAD_COUNT = 100;
+
+/** Returns the new notifications. Skips a deleted user, and a user who has a block with `actorId`. */
+export function insertNotifications(
   database,
-  { userId, actorId, type, listingId, applicationId, conversationId, details = {} },
+  { userIds, actorId, type, listingId, applicationId, details = {}, emailDueAt },
 ) {
-  return queryRow(
+  return queryRows(
     database,
     sql`
-      INSERT INTO notifications (user_id, actor_id, type, listing_id, application_id, conversation_id, details)
-      SELECT ${userId}, ${actorId}, ${type}, ${listingId}, ${applicationId}, ${conversationId}, ${details}
-      WHERE ${buildNotBlockedCondition(userId, actorId)}
-      RETURNING id, type, listing_id, application_id, conversation_id, details, created_at, read_at`,
+      WITH inserted AS (
+        INSERT INTO notifications (user_id, actor_id, type, listing_id, application_id, details, email_due_at)
+        SELECT users.id, ${actorId}, ${type}, ${listingId}, ${applicationId}, ${details}, ${emailDueAt}
+        FROM users
+        WHERE users.id = ANY (${userIds}) AND users.deleted_at IS NULL
+          AND ${buildNotBlockedCondition(sql`users.id`, actorId)}
+        RETURNING *
+      )
+      SELECT ${NOTIFICATION_COLUMNS} FROM inserted AS notifications ${NOTIFICATION_JOINS}`,
+  );
+}
+
+export function listNotifications(database, { userId, sortKey, limit }) {
+  const cursorCondition = sortKey ? sql`AND (created_at, id) < (${sortKey.timestamp}, ${sortKey.id})` : empty;
+  return queryRows(
+    database,
+    sql`
+      SELECT ${NOTIFICATION_COLUMNS}
+      FROM (
+        SELECT * FROM notifications
+        WHERE user_id = ${userId} AND ${NOTIFICATION_IS_UNBLOCKED} ${cursorCondition}
+        ORDER BY created_at DESC, id DESC
+        LIMIT ${limit}
+      ) AS notifications
+      ${NOTIFICATION_JOINS}
+      ORDER BY notifications.created_at DESC, notifications.id DESC`,
+  );
+}
+
+/** Counts up to MAX_UNREAD_COUNT. */
+export async function countUnreadNotifications(database, userId) {
+  const { unreadCount } = await queryRow(
+    database,
+    sql`
+      SELECT count(*)::integer AS unread_count
+      FROM (
+        SELECT FROM notifications
+        WHERE user_id = ${userId} AND read_at IS NULL AND ${NOTIFICATION_IS_UNBLOCKED}
+        LIMIT ${MAX_UNREAD_COUNT}
+      ) AS unread_notifications`,
+  );
+  return unreadCount;
+}
+
+export function setNotificationsRead(database, { userId, notificationIds, applicationId }) {
+  return executeStatement(
+    database,
+    sql`
+      UPDATE notifications SET read_at = now()
+      WHERE user_id = ${userId} AND read_at IS NULL
+        ${notificationIds ? sql`AND id = ANY (${notificationIds})` : empty}
+        ${applicationId ? sql`AND application_id = ${applicationId}` : empty}`,
   );
 }

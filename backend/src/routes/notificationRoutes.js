@@ -1,3 +1,13 @@
 import { Router } from 'express';
+import * as notificationController from '../controllers/notificationController.js';
+import { requireSession } from '../middleware/sessionMiddleware.js';
 
 export const notificationRouter = Router();
+
+notificationRouter.get('/notifications', requireSession, notificationController.listNotifications);
+notificationRouter.get(
+  '/notifications/unread-count',
+  requireSession,
+  notificationController.countUnreadNotifications,
+);
+notificationRouter.post('/notifications/read', requireSession, notificationController.setNotificationsRead);
