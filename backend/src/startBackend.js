@@ -9,17 +9,20 @@ import { startJobRunner } from './jobs/jobRunner.js';
 import { createEventPublisher } from './realtime/eventPublisher.js';
 import { createSocketServer, registerSocketHandlers } from './realtime/socketServer.js';
 
+const DRAIN_TIMEOUT_MS = 15_000;
+const QUERY_TIMEOUT_MS = 30_000;
+
 /** Starts the HTTP server, the socket server and the job runner. Returns `{ port, dependencies, stop }`. */
 export async function startBackend(config) {
   const logger = createLogger(config);
-  const pool = createPool(config, logger);
+  const pool = createPool({ ...config, queryTimeoutMs: QUERY_TIMEOUT_MS }, logger);
   const socketServer = createSocketServer({ pool, logger });
   const dependencies = {
     config,
     logger,
     pool,
     mailer: createMailer(config),
-    mediaStorage: createMediaStorage(config),
+    mediaStorage: await createMediaStorage(config),
     eventPublisher: createEventPublisher(socketServer),
   };
 
@@ -33,7 +36,10 @@ export async function startBackend(config) {
   logger.info({ host: config.host, port }, 'server listening');
 
   async function stopBackend() {
+    const drainTimer = setTimeout(() => httpServer.closeAllConnections(), DRAIN_TIMEOUT_MS);
+    // This also closes `httpServer`, and resolves once the requests in progress have finished.
     await socketServer.close();
+    clearTimeout(drainTimer);
     await jobRunner?.stop();
     await pool.end();
   }

@@ -10,7 +10,6 @@ const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   SUPPORT_EMAIL: z.email(),
   AUTH_SECRET: z.string().min(32),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' }),
-  MEDIA_DIRECTORY: z.string().min(1),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   TRUST_PROXY_HOPS: z.coerce.number().int().min(0).default(0),
@@ -19,6 +18,38 @@ const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   JOB_CONCURRENCY: z.coerce.number().int().min(0).default(3),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
+
+const DISK_VARIABLES = { MEDIA_DIRECTORY: z.string().min(1) };
+
+const S3_VARIABLES = {
+  S3_BUCKET: z.string(),
+  S3_ENDPOINT: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' }),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().min(1),
+  S3_SECRET_ACCESS_KEY: z.string().min(1),
+};
+
+const LOOPBACK_URL_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?\/?$/;
+
+// The deletion page at PUBLIC_URL receives sign-in codes.
+const PRODUCTION_VARIABLES = {
+  PUBLIC_URL: z
+    .url()
+    .refine(
+      (url) => url.startsWith('https://') || LOOPBACK_URL_PATTERN.test(url),
+      'must be an https:// URL in production',
+    ),
+};
+
+function getS3Config(variables) {
+  return {
+    bucket: variables.S3_BUCKET,
+    endpoint: variables.S3_ENDPOINT,
+    region: variables.S3_REGION,
+    accessKeyId: variables.S3_ACCESS_KEY_ID,
+    secretAccessKey: variables.S3_SECRET_ACCESS_KEY,
+  };
+}
 
 function parseEnvironment(schema, environment) {
   const result = schema.safeParse(environment);
@@ -37,7 +68,11 @@ export function readDatabaseUrl(environment) {
 
 /** Returns the server configuration, or throws one error that lists every invalid variable. */
 export function readConfig(environment) {
-  const variables = parseEnvironment(serverEnvironmentSchema, environment);
+  const schema = serverEnvironmentSchema.extend({
+    ...(environment.S3_BUCKET ? S3_VARIABLES : DISK_VARIABLES),
+    ...(environment.NODE_ENV === 'production' && PRODUCTION_VARIABLES),
+  });
+  const variables = parseEnvironment(schema, environment);
   return {
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
@@ -47,6 +82,7 @@ export function readConfig(environment) {
     authSecret: variables.AUTH_SECRET,
     publicUrl: variables.PUBLIC_URL.replace(/\/+$/, ''),
     mediaDirectory: variables.MEDIA_DIRECTORY,
+    s3: variables.S3_BUCKET ? getS3Config(variables) : null,
     host: variables.HOST,
     port: variables.PORT,
     trustProxyHops: variables.TRUST_PROXY_HOPS,

@@ -20,6 +20,8 @@ export function createPool(config, logger) {
     connectionString: config.databaseUrl,
     max: config.databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: config.queryTimeoutMs,
+    keepAlive: true,
     // The search plans assume SSD storage, and no statement runs long enough to benefit from JIT.
     options: '-c random_page_cost=1.1 -c jit=off -c timezone=UTC',
     types: buildTypeParsers(),

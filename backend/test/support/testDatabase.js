@@ -4,9 +4,10 @@ import path from 'node:path';
 import { createLogger } from '../../src/config/logger.js';
 import { applyMigrations, MIGRATIONS_DIRECTORY } from '../../src/config/migrations.js';
 import { createPool } from '../../src/config/pool.js';
+import { getLocalDatabaseUrl } from './localServerUrl.js';
 
 // Tests use only the server and role in DATABASE_URL, never the database that it names.
-const SERVER_URL = process.env.DATABASE_URL ?? 'postgres://127.0.0.1:5432';
+const SERVER_URL = process.env.DATABASE_URL ?? getLocalDatabaseUrl('postgres');
 
 export function getDatabaseUrl(databaseName) {
   const url = new URL(SERVER_URL);
