@@ -1,17 +1,18 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { DEFAULT_LOCALE, LOCALES } from '@chairwell/common/enums/userEnums.js';
 import { createInstance } from 'i18next';
 
-/** Each JSON file in the directory of `locale` is one namespace. */
+const require = createRequire(import.meta.url);
+
+/** Each JSON file in the directory of `locale` is one namespace. The app uses the same `trade` namespace. */
 function readNamespaces(locale) {
-  const localeDirectory = path.join(import.meta.dirname, locale);
-  return Object.fromEntries(
-    readdirSync(localeDirectory).map((fileName) => [
-      path.basename(fileName, '.json'),
-      JSON.parse(readFileSync(path.join(localeDirectory, fileName), 'utf8')),
-    ]),
-  );
+  const namespaces = { trade: require(`@chairwell/common/i18n/${locale}/trade.json`) };
+  for (const fileName of readdirSync(path.join(import.meta.dirname, locale))) {
+    namespaces[path.basename(fileName, '.json')] = require(`./${locale}/${fileName}`);
+  }
+  return namespaces;
 }
 
 const i18n = createInstance();

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { invalidateResources } from './queryCache';
 
-const LIVE_RESOURCES = ['applications', 'listings', 'notifications'];
+const LIVE_RESOURCES = ['applications', 'conversations', 'listings', 'notifications'];
 const CATCH_UP_INTERVAL_MS = 60_000;
 
 /** Refetches the data that another user can change. Returns a function that stops. */

@@ -16,4 +16,4 @@ export { default as profile } from './profile.json';
 export { default as saved } from './saved.json';
 export { default as search } from './search.json';
 export { default as settings } from './settings.json';
-export { default as trade } from './trade.json';
+export { default as trade } from '@chairwell/common/i18n/es/trade.json';
