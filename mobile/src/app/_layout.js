@@ -7,11 +7,14 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { AppThemeProvider } from '../components/navigation/AppThemeProvider';
+import { DeferredLinkHandler } from '../components/navigation/DeferredLinkHandler';
 import { RootStack } from '../components/navigation/RootStack';
 import { ToastHost } from '../components/ui/ToastHost';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../hooks/useSession';
 import { fontAssets } from '../theme';
+
+export { RenderErrorScreen as ErrorBoundary } from '../components/navigation/RenderErrorScreen';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -42,6 +45,7 @@ export default function RootLayout() {
           <I18nextProvider i18n={i18n}>
             <AppThemeProvider>
               <RootStack />
+              <DeferredLinkHandler />
               <ToastHost />
             </AppThemeProvider>
           </I18nextProvider>
