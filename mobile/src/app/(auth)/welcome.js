@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PasswordSignInForm } from '../../components/auth/PasswordSignInForm';
 import { WelcomeBanner } from '../../components/auth/WelcomeBanner';
+import { LegalLinks } from '../../components/settings/LegalLinks';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Row } from '../../components/ui/Layout';
@@ -36,6 +37,7 @@ export default function WelcomeScreen() {
             style={styles.footerButton}
           />
         </Row>
+        <LegalLinks />
       </ScrollContent>
     </Screen>
   );
