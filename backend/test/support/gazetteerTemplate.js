@@ -1,1 +1,6 @@
-export const GAZETTEER_TEMPLATE = { name: 'empty' };
+import { GAZETTEER_VERSION, importGazetteer } from '../../src/gazetteer/importGazetteer.js';
+
+export const GAZETTEER_TEMPLATE = {
+  name: `gazetteer_${GAZETTEER_VERSION}`,
+  populateDatabase: importGazetteer,
+};

@@ -1,0 +1,36 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../context/ServicesContext';
+import { translateError } from '../../i18n/errorMessages';
+import { readDeviceCoordinates } from '../../services/deviceLocation';
+import { Button } from '../ui/Button';
+import { Column } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+
+/** Calls `onLocate({ lat, lng })`, or explains why it cannot, followed by `fallbackHint`. */
+export function DeviceLocationButton({ fallbackHint, isPending, onLocate }) {
+  const { t } = useTranslation('location');
+  const { system } = useServices().adapters;
+  const positionRequest = useMutation({ mutationFn: readDeviceCoordinates });
+  const { error } = positionRequest;
+
+  return (
+    <Column gap="sm">
+      <Button
+        variant="outline"
+        icon="navigate-outline"
+        label={t('useDeviceLocation')}
+        isPending={isPending || positionRequest.isPending}
+        onPress={() =>
+          positionRequest.mutate(undefined, { onSuccess: (coordinates) => onLocate(coordinates) })
+        }
+      />
+      {error && (
+        <Notice role="alert" tone="warning" message={`${translateError(t, error)} ${fallbackHint}`} />
+      )}
+      {error?.code === 'location_denied' && (
+        <Button variant="ghost" label={t('common:actions.openSettings')} onPress={system.openSettings} />
+      )}
+    </Column>
+  );
+}
