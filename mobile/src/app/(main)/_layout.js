@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { NotificationObserver } from '../../components/notification/NotificationObserver';
 import { useSession } from '../../hooks/useSession';
 
 export default function MainLayout() {
@@ -8,13 +9,16 @@ export default function MainLayout() {
     return null;
   }
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={user.role === 'pro'}>
-        <Stack.Screen name="(pro)" />
-      </Stack.Protected>
-      <Stack.Protected guard={user.role === 'owner'}>
-        <Stack.Screen name="(owner)" />
-      </Stack.Protected>
-    </Stack>
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={user.role === 'pro'}>
+          <Stack.Screen name="(pro)" />
+        </Stack.Protected>
+        <Stack.Protected guard={user.role === 'owner'}>
+          <Stack.Screen name="(owner)" />
+        </Stack.Protected>
+      </Stack>
+      <NotificationObserver />
+    </>
   );
 }
