@@ -13,6 +13,14 @@ export function createEventPublisher(socketServer) {
       socketServer.to(getUserRoom(userId)).emit(eventName, payload);
     },
 
+    /** Reaches both users with one broadcast. `excludedSocketId` is the socket that caused the event. */
+    publishToPair([firstUserId, secondUserId], eventName, payload, excludedSocketId) {
+      socketServer
+        .to([getUserRoom(firstUserId), getUserRoom(secondUserId)])
+        .except(excludedSocketId ?? [])
+        .emit(eventName, payload);
+    },
+
     disconnectSession(sessionId) {
       socketServer.in(getSessionRoom(sessionId)).disconnectSockets(true);
     },
