@@ -1,0 +1,3 @@
+export function buildShareUrl(config, listingId) {
+  return `${config.publicUrl}/share/listings/${listingId}`;
+}

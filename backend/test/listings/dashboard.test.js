@@ -1,0 +1,100 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createApplication } from '../factories/applicationFactory.js';
+import { createBlock, createConversation, createInquiry, sendMessage } from '../factories/chatFactory.js';
+import { createJobListing, createListingWithStatus, createOwner } from '../factories/listingFactory.js';
+import { createProfessional } from '../factories/profileFactory.js';
+import { getBody } from '../support/getBody.js';
+import { setUpBackend } from '../support/setUpBackend.js';
+
+const backend = await setUpBackend();
+
+function listOwnListings(owner, query = {}) {
+  return getBody(owner.api.get('/me/listings').query(query));
+}
+
+/** The job has a new applicant, a viewed applicant and a blocked applicant. */
+async function createJobWithApplicants() {
+  const owner = await createOwner(backend);
+  const listing = await createJobListing(owner);
+  await createApplication(await createProfessional(backend), listing);
+  const viewedApplication = await createApplication(await createProfessional(backend), listing);
+  await getBody(owner.api.post(`/applications/${viewedApplication.id}/view`));
+  const blockedApplicant = await createProfessional(backend);
+  await createApplication(blockedApplicant, listing);
+  await createBlock(owner, blockedApplicant);
+  return { owner, listing };
+}
+
+test('GET /me/listings pages from newest to oldest', async () => {
+  const owner = await createOwner(backend);
+  await createJobListing(owner, { title: 'Older' });
+  await createJobListing(owner, { title: 'Newer', status: 'draft' });
+
+  const firstPage = await listOwnListings(owner, { limit: 1 });
+  const secondPage = await listOwnListings(owner, { cursor: firstPage.nextCursor });
+
+  assert.deepEqual(
+    [...firstPage.items, ...secondPage.items].map(({ title }) => title),
+    ['Newer', 'Older'],
+  );
+});
+
+test('GET /me/listings filters by status', async () => {
+  const owner = await createOwner(backend);
+  await createJobListing(owner);
+  const pausedListing = await createListingWithStatus(owner, 'paused');
+
+  const { items } = await listOwnListings(owner, { status: 'paused' });
+
+  assert.deepEqual(
+    items.map(({ id }) => id),
+    [pausedListing.id],
+  );
+});
+
+for (const path of [
+  '/me/listings?status=open',
+  '/me/listings?cursor=x',
+  '/listings/123',
+  '/businesses/123',
+]) {
+  test(`GET ${path} is invalid input`, async () => {
+    const owner = await createOwner(backend);
+
+    assert.equal((await owner.api.get(path)).status, 400);
+  });
+}
+
+test('the applicant counts omit a blocked professional', async () => {
+  const { owner } = await createJobWithApplicants();
+
+  const [{ applicantCount, newApplicantCount }] = (await listOwnListings(owner)).items;
+
+  assert.deepEqual({ applicantCount, newApplicantCount }, { applicantCount: 2, newApplicantCount: 1 });
+});
+
+test('inquiryCount omits a conversation without messages', async () => {
+  const { owner, professional, listing, conversation } = await createInquiry(backend);
+  await sendMessage(professional, conversation);
+  await createConversation(await createProfessional(backend), listing);
+
+  assert.equal((await listOwnListings(owner)).items[0].inquiryCount, 1);
+});
+
+test('other users do not receive the counts of a listing', async () => {
+  const { listing } = await createJobWithApplicants();
+  const professional = await createProfessional(backend);
+
+  assert.equal((await getBody(professional.api.get(`/listings/${listing.id}`))).applicantCount, undefined);
+});
+
+test('GET /me/dashboard counts active listings and new applicants', async () => {
+  const { owner } = await createJobWithApplicants();
+  await createListingWithStatus(owner, 'paused');
+
+  assert.deepEqual(await getBody(owner.api.get('/me/dashboard')), {
+    activeListingCount: 1,
+    newApplicantCount: 1,
+  });
+});
