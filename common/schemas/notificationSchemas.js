@@ -11,6 +11,6 @@ export const notificationSelectionSchema = z.object({
 
 export const unsubscribeQuerySchema = z.object({
   userId: idSchema,
-  category: buildQueryEnumSetSchema(NOTIFICATION_CATEGORIES),
+  categories: buildQueryEnumSetSchema(NOTIFICATION_CATEGORIES),
   signature: z.string(),
 });

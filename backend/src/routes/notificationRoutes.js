@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import * as emailLinkController from '../controllers/emailLinkController.js';
 import * as notificationController from '../controllers/notificationController.js';
 import { requireSession } from '../middleware/sessionMiddleware.js';
 
@@ -11,3 +12,10 @@ notificationRouter.get(
   notificationController.countUnreadNotifications,
 );
 notificationRouter.post('/notifications/read', requireSession, notificationController.setNotificationsRead);
+
+notificationRouter.get('/open', emailLinkController.showOpenAppPage);
+notificationRouter
+  .route('/unsubscribe')
+  .all(emailLinkController.verifyUnsubscribeLink)
+  .get(emailLinkController.showUnsubscribePage)
+  .post(emailLinkController.unsubscribeRecipient);

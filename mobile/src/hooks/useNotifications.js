@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useApiMutation, useApiQuery, usePagedQuery } from './useApi';
 
 export function useNotifications() {
@@ -11,4 +12,15 @@ export function useUnreadNotificationCount() {
 /** The mutation takes `{ notificationIds }`, `{ applicationId }`, or `{}` for every notification. */
 export function useNotificationsRead() {
   return useApiMutation((api, selection) => api.post('/notifications/read', selection), ['notifications']);
+}
+
+/** Returns a function that opens `path`, and marks the inbox row `notificationId` as read if there is one. */
+export function useNotificationOpener() {
+  const { mutate: setNotificationsRead } = useNotificationsRead();
+  return function openNotification({ path, notificationId }) {
+    router.navigate(path);
+    if (notificationId) {
+      setNotificationsRead({ notificationIds: [notificationId] });
+    }
+  };
 }

@@ -1,0 +1,24 @@
+import { listAlertRecipients, listDueMatches } from '../models/alertDigestModel.js';
+import { clearEmailDueDates } from '../models/digestModel.js';
+import { formatNotificationText } from '../views/notificationText.js';
+import { processRecipients, sendDigest } from './digestService.js';
+
+async function sendAlertDigest(dependencies, transaction, recipient) {
+  const matches = await listDueMatches(transaction, recipient.id);
+  const entries = matches
+    .filter((match) => match.isDeliverable)
+    .map((match) => ({
+      category: 'alerts',
+      text: formatNotificationText(match, recipient.locale),
+      url: `${dependencies.config.publicUrl}/share/listings/${match.listingId}`,
+    }));
+  await sendDigest(dependencies, recipient, { digestName: 'alerts', entries });
+  await clearEmailDueDates(transaction, matches);
+}
+
+export function sendAlertDigests(dependencies) {
+  return processRecipients(dependencies, {
+    listRecipients: listAlertRecipients,
+    processRecipient: sendAlertDigest,
+  });
+}

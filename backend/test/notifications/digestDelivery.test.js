@@ -1,0 +1,59 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createAccount } from '../factories/accountFactory.js';
+import { createInquiry, sendMessage } from '../factories/chatFactory.js';
+import { createWaitingReminder } from '../factories/notificationFactory.js';
+import { setUpBackend } from '../support/setUpBackend.js';
+import { runDigestJobs } from './runDigestJobs.js';
+
+const backend = await setUpBackend();
+const { inbox } = backend;
+
+test('an SMTP outage delays the email and loses no entry', async () => {
+  const { professional, owner, conversation } = await createInquiry(backend);
+  await sendMessage(professional, conversation);
+  await createWaitingReminder(owner);
+  inbox.setAvailable(false);
+  await assert.rejects(runDigestJobs(backend), { responseCode: 421 });
+  inbox.setAvailable(true);
+
+  await runDigestJobs(backend);
+
+  assert.deepEqual(
+    inbox.listMessages(owner.email).map(({ subject }) => subject),
+    ['You have 2 updates on Chairwell'],
+  );
+});
+
+test('concurrent runs send one email', async () => {
+  const account = await createAccount(backend);
+  await createWaitingReminder(account);
+  await backend.pool.query("UPDATE notifications SET email_due_at = '2020-01-01' WHERE user_id = $1", [
+    account.id,
+  ]);
+
+  await Promise.all([1, 2, 3].map(() => backend.runJob('send_activity_digests')));
+
+  assert.equal(inbox.listMessages(account.email).length, 1);
+});
+
+for (const [responseCode, outcome, expectedCount] of [
+  [450, 'retried', 1],
+  [550, 'not retried', 0],
+]) {
+  test(`a recipient rejected with ${responseCode} is ${outcome}, and does not delay the next`, async (context) => {
+    const [rejectedAccount, nextAccount] = [await createAccount(backend), await createAccount(backend)];
+    await createWaitingReminder(rejectedAccount);
+    await runDigestJobs(backend, '1 minute');
+    await createWaitingReminder(nextAccount);
+    const rejection = Object.assign(new Error('recipient rejected'), { command: 'RCPT TO', responseCode });
+    const { mock } = context.mock.method(backend.dependencies.mailer, 'sendMail');
+    mock.mockImplementationOnce(() => Promise.reject(rejection));
+
+    await runDigestJobs(backend);
+    assert.equal(inbox.listMessages(nextAccount.email).length, 1);
+
+    await runDigestJobs(backend);
+    assert.equal(inbox.listMessages(rejectedAccount.email).length, expectedCount);
+  });
+}

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MAX_COMPARED_LISTINGS } from '../../hooks/useEarnings';
+import { Button } from '../ui/Button';
+import { ComparisonPicker } from './ComparisonPicker';
+
+/** Compares the `listings` that have not ended, after a selection if there are too many. Needs at least two. */
+export function CompareButton({ listings }) {
+  const { t } = useTranslation('earnings');
+  const [isPicking, setIsPicking] = useState(false);
+  const visibleListings = listings.filter((listing) => listing.isVisible);
+  if (visibleListings.length < 2) {
+    return null;
+  }
+
+  function openComparison(listingIds) {
+    setIsPicking(false);
+    router.push({ pathname: '/compare', params: { listingIds: listingIds.join(',') } });
+  }
+
+  function handlePress() {
+    if (visibleListings.length > MAX_COMPARED_LISTINGS) {
+      setIsPicking(true);
+    } else {
+      openComparison(visibleListings.map((listing) => listing.id));
+    }
+  }
+
+  return (
+    <>
+      <Button
+        icon="git-compare-outline"
+        label={t('comparison.title')}
+        variant="outline"
+        onPress={handlePress}
+      />
+      {isPicking && (
+        <ComparisonPicker
+          listings={visibleListings}
+          onConfirm={openComparison}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { estimateWeeklyEarnings, roundToCents } from '@chairwell/common/earnings.js';
+import { useTranslation } from 'react-i18next';
+import { useEarningsText } from '../../hooks/useEarningsText';
+import { Card } from '../ui/Card';
+import { ComparisonHeader } from './ComparisonHeader';
+import { ComparisonRow } from './ComparisonRow';
+
+const LINE_TYPES = [
+  'sales',
+  'commission',
+  'wages',
+  'salary',
+  'guarantee',
+  'tips',
+  'rent',
+  'supplies',
+  'productCharge',
+];
+
+function findLine({ estimate }, lineType) {
+  return estimate?.low.lines.find((line) => line.type === lineType);
+}
+
+export function ComparisonTable({ listings, inputs, currency }) {
+  const { t } = useTranslation('earnings');
+  const { formatAmount, formatEstimate, formatFormula } = useEarningsText(currency);
+  const columns = listings.map((listing) => ({
+    listing,
+    estimate: listing.currency === currency ? estimateWeeklyEarnings(listing, inputs) : null,
+  }));
+
+  function getTotalCell({ listing, estimate }) {
+    if (!estimate) {
+      const caption =
+        listing.currency === currency ? t('comparison.noStatedPay') : t('comparison.otherCurrency');
+      return { text: '—', caption, color: 'onSurfaceVariant' };
+    }
+    const text = formatEstimate(listing, estimate);
+    const otherColumns = columns.filter((column) => column.estimate && column.listing !== listing);
+    const isHighest =
+      otherColumns.length > 0 &&
+      otherColumns.every((column) => column.estimate.high.total < estimate.low.total);
+    return isHighest ? { text, caption: t('comparison.highest'), color: 'success' } : { text };
+  }
+
+  function getHourlyCell({ estimate }) {
+    return estimate && { text: formatAmount(roundToCents(estimate.low.total / inputs.weeklyHours)) };
+  }
+
+  function getLineCell(column, lineType) {
+    const line = findLine(column, lineType);
+    return line && { text: formatAmount(line.amount), caption: formatFormula(line) };
+  }
+
+  return (
+    <Card>
+      <ComparisonHeader listings={listings} />
+      <ComparisonRow
+        label={t('comparison.total')}
+        columns={columns}
+        getCell={getTotalCell}
+        variant="bodyStrong"
+      />
+      <ComparisonRow label={t('comparison.hourly')} columns={columns} getCell={getHourlyCell} />
+      {LINE_TYPES.filter((lineType) => columns.some((column) => findLine(column, lineType))).map(
+        (lineType) => (
+          <ComparisonRow
+            key={lineType}
+            label={t(`lines.${lineType}`)}
+            columns={columns}
+            getCell={(column) => getLineCell(column, lineType)}
+          />
+        ),
+      )}
+    </Card>
+  );
+}
