@@ -1,5 +1,7 @@
 import * as alertModel from '../models/alertModel.js';
+import { runInTransaction } from '../models/database.js';
 import { enqueueJob } from '../models/jobModel.js';
+import { createNotifications } from './notificationService.js';
 
 export const ALERT_JOB_NAME = 'send_listing_alerts';
 
@@ -7,4 +9,28 @@ export const ALERT_JOB_NAME = 'send_listing_alerts';
 export async function scheduleListingAlerts(transaction, listingId) {
   await alertModel.insertPendingAlert(transaction, listingId);
   await enqueueJob(transaction, ALERT_JOB_NAME);
+}
+
+/** Returns false if no listing was pending. */
+function sendNextListingAlerts(dependencies) {
+  return runInTransaction(dependencies.pool, async (transaction) => {
+    const listing = await alertModel.claimPendingListing(transaction);
+    if (!listing) {
+      return false;
+    }
+    await createNotifications(dependencies, transaction, {
+      userIds: await alertModel.insertSentAlerts(transaction, listing),
+      type: 'saved_search_match',
+      actorId: listing.ownerId,
+      listingId: listing.id,
+    });
+    return true;
+  });
+}
+
+export async function sendPendingAlerts(dependencies) {
+  let hasPendingListing = true;
+  while (hasPendingListing) {
+    hasPendingListing = await sendNextListingAlerts(dependencies);
+  }
 }
