@@ -6,9 +6,12 @@ import { createInstance } from 'i18next';
 
 const require = createRequire(import.meta.url);
 
-/** Each JSON file in the directory of `locale` is one namespace. The app uses the same `trade` namespace. */
+/** Each JSON file in the directory of `locale` is one namespace. The app shares `inbox` and `trade`. */
 function readNamespaces(locale) {
-  const namespaces = { trade: require(`@chairwell/common/i18n/${locale}/trade.json`) };
+  const namespaces = {
+    inbox: require(`@chairwell/common/i18n/${locale}/inbox.json`),
+    trade: require(`@chairwell/common/i18n/${locale}/trade.json`),
+  };
   for (const fileName of readdirSync(path.join(import.meta.dirname, locale))) {
     namespaces[path.basename(fileName, '.json')] = require(`./${locale}/${fileName}`);
   }

@@ -4,6 +4,7 @@ export { default as business } from './business.json';
 export { default as chat } from './chat.json';
 export { default as common } from './common.json';
 export { default as earnings } from './earnings.json';
+export { default as inbox } from '@chairwell/common/i18n/en/inbox.json';
 export { default as interviews } from './interviews.json';
 export { default as listing } from './listing.json';
 export { default as location } from './location.json';
