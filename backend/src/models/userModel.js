@@ -71,3 +71,11 @@ export function updatePreferences(database, userId, { locale, theme, unit, notif
       WHERE id = ${userId}`,
   );
 }
+
+/** Returns 0 if `email` has no account. */
+export function updateModeratorAccess(database, { email, isModerator }) {
+  return executeStatement(
+    database,
+    sql`UPDATE users SET is_moderator = ${isModerator} WHERE email = ${email} AND deleted_at IS NULL`,
+  );
+}

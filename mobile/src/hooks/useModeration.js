@@ -1,4 +1,6 @@
+import { useServices } from '../context/ServicesContext';
 import { useApiMutation, useApiQuery, usePagedQuery } from './useApi';
+import { useSession } from './useSession';
 
 // Reported content is never written to the moderator's phone.
 const TRANSIENT_QUERY_OPTIONS = { meta: { isTransient: true } };
@@ -16,6 +18,15 @@ export function useReportQueue(status) {
 
 export function useReport(reportId) {
   return useApiQuery('moderation', `/moderation/reports/${reportId}`, TRANSIENT_QUERY_OPTIONS);
+}
+
+export function useReportPhotoSources(report) {
+  const { apiUrl } = useServices();
+  const { token } = useSession();
+  return report.content.photoMediaIds.map((mediaId) => ({
+    uri: `${apiUrl}/moderation/reports/${report.id}/photos/${mediaId}`,
+    headers: { Authorization: `Bearer ${token}` },
+  }));
 }
 
 export function useReportAction(reportId) {
