@@ -19,7 +19,7 @@ export function isChannelEnabled(notificationSettings, category, channel) {
   return notificationSettings[category]?.[channel] ?? true;
 }
 
-/** Returns the key of a notification's text in the `notifications` namespace of the app and the server. */
+/** Returns the key of a notification's `title` and `body` in the `inbox` namespace. */
 export function getNotificationTextKey({ type, details }) {
   return type === 'application_status_changed' ? `statuses.${details.status}` : `types.${type}`;
 }

@@ -27,12 +27,13 @@ async function sendActivityDigest(dependencies, transaction, recipient) {
       text: formatNotificationText(notification, recipient.locale),
     }));
   const entries = [...messageEntries, ...notificationEntries];
-  await sendDigest(dependencies, recipient, { digestName: 'activity', entries });
 
-  for (const conversation of conversations) {
-    await setEmailedSequenceNumber(transaction, recipient.id, conversation);
+  if (await sendDigest(dependencies, recipient, { digestName: 'activity', entries })) {
+    for (const conversation of conversations) {
+      await setEmailedSequenceNumber(transaction, recipient.id, conversation);
+    }
+    await clearEmailDueDates(transaction, notifications);
   }
-  await clearEmailDueDates(transaction, notifications);
 }
 
 export function sendActivityDigests(dependencies) {

@@ -12,8 +12,9 @@ async function sendAlertDigest(dependencies, transaction, recipient) {
       text: formatNotificationText(match, recipient.locale),
       url: `${dependencies.config.publicUrl}/share/listings/${match.listingId}`,
     }));
-  await sendDigest(dependencies, recipient, { digestName: 'alerts', entries });
-  await clearEmailDueDates(transaction, matches);
+  if (await sendDigest(dependencies, recipient, { digestName: 'alerts', entries })) {
+    await clearEmailDueDates(transaction, matches);
+  }
 }
 
 export function sendAlertDigests(dependencies) {

@@ -2,16 +2,11 @@ import { isChannelEnabled } from '@chairwell/common/notificationTypes.js';
 import { getTranslator } from '../i18n/index.js';
 import { runInTransaction } from '../models/database.js';
 import { findRecipient, tryLockRecipient } from '../models/digestModel.js';
-import { sendEmail } from './emailService.js';
+import { attemptEmailDelivery } from './emailDeliveryService.js';
 import { buildUnsubscribeUrl } from './unsubscribeService.js';
 
 const MAX_RECIPIENTS_PER_RUN = 500;
 const MAX_ENTRIES_PER_EMAIL = 20;
-
-/** A reply to any other SMTP command concerns the server or our credentials, and so every recipient. */
-function isMessageRejection(error) {
-  return ['RCPT TO', 'DATA'].includes(error.command);
-}
 
 function buildDigestEmail(config, recipient, { digestName, entries }) {
   const t = getTranslator(recipient.locale, 'notifications');
@@ -39,25 +34,17 @@ function buildDigestEmail(config, recipient, { digestName, entries }) {
 
 /**
  * Sends one email with those `entries`, each `{ category, text, url? }`, whose category the recipient has
- * enabled. Throws only if sending again could succeed.
+ * enabled. Returns false if the email must be retried.
  */
 export async function sendDigest(dependencies, recipient, { digestName, entries }) {
   const enabledEntries = entries.filter(({ category }) =>
     isChannelEnabled(recipient.notificationSettings, category, 'email'),
   );
   if (!recipient.isActive || enabledEntries.length === 0) {
-    return;
+    return true;
   }
   const email = buildDigestEmail(dependencies.config, recipient, { digestName, entries: enabledEntries });
-  try {
-    await sendEmail(dependencies, email);
-  } catch (error) {
-    const isPermanentRejection = isMessageRejection(error) && error.responseCode >= 500;
-    if (!isPermanentRejection) {
-      throw error;
-    }
-    dependencies.logger.warn({ userId: recipient.id, responseCode: error.responseCode }, 'digest rejected');
-  }
+  return attemptEmailDelivery(dependencies, email);
 }
 
 /**
@@ -65,19 +52,12 @@ export async function sendDigest(dependencies, recipient, { digestName, entries 
  * After a failure, the recipient's rows stay pending for the next run.
  */
 export async function processRecipients(dependencies, { listRecipients, processRecipient }) {
-  const { pool, logger } = dependencies;
+  const { pool } = dependencies;
   for (const { userId } of await listRecipients(pool, MAX_RECIPIENTS_PER_RUN)) {
-    try {
-      await runInTransaction(pool, async (transaction) => {
-        if (await tryLockRecipient(transaction, userId)) {
-          await processRecipient(dependencies, transaction, await findRecipient(transaction, userId));
-        }
-      });
-    } catch (error) {
-      if (!isMessageRejection(error)) {
-        throw error;
+    await runInTransaction(pool, async (transaction) => {
+      if (await tryLockRecipient(transaction, userId)) {
+        await processRecipient(dependencies, transaction, await findRecipient(transaction, userId));
       }
-      logger.warn({ userId, responseCode: error.responseCode }, 'digest deferred');
-    }
+    });
   }
 }

@@ -20,7 +20,7 @@ function getDisplayedNames(t, { listingTitle, businessName, proName }) {
 export function formatNotificationText(notification, locale) {
   const t = getTranslator(locale, 'notifications');
   const { details, timeZone } = notification;
-  return t(getNotificationTextKey(notification), {
+  return t(`inbox:${getNotificationTextKey(notification)}.body`, {
     ...getDisplayedNames(t, notification),
     count: details.count,
     startsAt:

@@ -3,7 +3,7 @@ import { getNotificationTextKey } from '@chairwell/common/notificationTypes.js';
 /** Returns the `{ title, body }` of an inbox notification. */
 export function describeNotification(notification, t, { formatDate, formatTime }) {
   const { count, startsAt } = notification.details;
-  const textKey = `notifications:${getNotificationTextKey(notification)}`;
+  const textKey = `inbox:${getNotificationTextKey(notification)}`;
   return {
     title: t(`${textKey}.title`),
     body: t(`${textKey}.body`, {

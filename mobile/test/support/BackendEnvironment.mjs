@@ -21,12 +21,18 @@ async function startBackend({ hasGazetteer, environment } = {}) {
   return { backend, factories: await importFactories() };
 }
 
-/** Lets a test start the real backend, which runs as plain Node modules outside Jest's module sandbox. */
+async function startFakeApi() {
+  const fakeApiModule = await import('../../../dev/fakeApi/index.js');
+  return { fakeApi: await fakeApiModule.startFakeApi(), factories: await importFactories() };
+}
+
+/** Lets a test start the real backend or the fake API, as plain Node modules outside Jest's module sandbox. */
 export default class BackendEnvironment extends TestEnvironment {
   customExportConditions = ['require', 'react-native'];
 
   async setup() {
     await super.setup();
     this.global.startBackend = startBackend;
+    this.global.startFakeApi = startFakeApi;
   }
 }
