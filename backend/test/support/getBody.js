@@ -2,7 +2,9 @@
 export async function getBody(request) {
   const response = await request;
   if (!response.ok) {
-    throw new Error(`${request.method} ${request.url} returned ${response.status}: ${response.text}`);
+    throw new Error(
+      `${response.request.method} ${response.request.url} returned ${response.status}: ${response.text}`,
+    );
   }
   return response.body;
 }
