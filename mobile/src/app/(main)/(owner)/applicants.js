@@ -1,3 +1,13 @@
-export default function PendingScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { ApplicantList } from '../../../components/application/ApplicantList';
+import { Header } from '../../../components/ui/Header';
+import { Screen } from '../../../components/ui/Screen';
+
+export default function AllApplicantsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<Header title={t('tabs.applicants')} hasBackButton={false} />}>
+      <ApplicantList />
+    </Screen>
+  );
 }

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { useInterviewTimeText } from '../../hooks/useInterviews';
+import { Notice } from '../ui/Notice';
+import { getInterviewState } from './interviewState';
+
+/** Summarizes a proposed or scheduled interview in a list row. */
+export function InterviewNotice({ application: { interview, listing }, role }) {
+  const { t } = useTranslation('interviews');
+  const describeTime = useInterviewTimeText(listing.timeZone);
+  const state = interview && getInterviewState(interview);
+
+  if (state === 'scheduled') {
+    const message = t('notice.scheduled', { time: describeTime(interview.startsAt).label });
+    return <Notice icon="calendar-outline" tone="success" message={message} />;
+  }
+  if (state === 'proposed') {
+    return <Notice icon="calendar-outline" tone="accent" message={t(`notice.proposed.${role}`)} />;
+  }
+  return null;
+}
