@@ -1,4 +1,5 @@
-import sql, { empty } from 'sql-template-tag';
+import { MAX_PAGE_SIZE } from '@chairwell/common/limits.js';
+import sql, { empty, raw } from 'sql-template-tag';
 import { buildNotBlockedCondition } from './blockModel.js';
 import { executeStatement, queryRow, queryRows } from './database.js';
 import { LISTING_IS_VISIBLE } from './listingFragments.js';
@@ -69,12 +70,17 @@ export function findConversation(database, { conversationId, userId }) {
 }
 
 export function listConversations(database, { userId, sortKey, limit }) {
+  // The literal LIMIT bounds the row estimate. Without it, PostgreSQL replans on every call, which costs more
+  // than the execution.
   return queryRows(
     database,
     buildConversationQuery(sql`
-      ${buildParticipantQuery(userId)} AND is_listed
-        ${sortKey ? sql`AND (last_activity_at, conversation_id) < (${sortKey.timestamp}, ${sortKey.id})` : empty}
-      ORDER BY last_activity_at DESC, conversation_id DESC
+      SELECT * FROM (
+        ${buildParticipantQuery(userId)} AND is_listed
+          ${sortKey ? sql`AND (last_activity_at, conversation_id) < (${sortKey.timestamp}, ${sortKey.id})` : empty}
+        ORDER BY last_activity_at DESC, conversation_id DESC
+        LIMIT ${raw(String(MAX_PAGE_SIZE + 1))}
+      ) AS largest_page
       LIMIT ${limit + 1}`),
   );
 }

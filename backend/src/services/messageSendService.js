@@ -1,3 +1,4 @@
+import { markApplicationResponded } from '../models/applicationModel.js';
 import { runInTransaction } from '../models/database.js';
 import { findMessageByClientId, insertMessage } from '../models/messageModel.js';
 import { findParticipant } from '../models/participantModel.js';
@@ -6,7 +7,7 @@ import { ApiError, NotFoundError } from '../utils/apiError.js';
 import { assertMediaOwnership } from './mediaOwnershipService.js';
 import { publishUnreadCounts } from './messageReadService.js';
 
-async function getRecipientId(transaction, { conversationId, senderId }) {
+async function authorizeSender(transaction, { conversationId, senderId }) {
   const sender = await findParticipant(transaction, { conversationId, userId: senderId });
   if (!sender) {
     throw new NotFoundError('conversation', conversationId);
@@ -21,12 +22,12 @@ async function getRecipientId(transaction, { conversationId, senderId }) {
       `the recipient in conversation "${conversationId}" is deleted`,
     );
   }
-  return sender.counterpartId;
+  return sender;
 }
 
 async function createMessage(dependencies, transaction, { senderSocketId, ...values }) {
   const { conversationId, senderId, mediaId } = values;
-  const recipientId = await getRecipientId(transaction, values);
+  const { role, counterpartId: recipientId } = await authorizeSender(transaction, values);
   if (mediaId) {
     await assertMediaOwnership(transaction, {
       ownerId: senderId,
@@ -34,6 +35,9 @@ async function createMessage(dependencies, transaction, { senderSocketId, ...val
       mediaIds: [mediaId],
       fieldName: 'mediaId',
     });
+  }
+  if (role === 'owner') {
+    await markApplicationResponded(transaction, conversationId);
   }
   const message = await insertMessage(transaction, values);
   transaction.afterCommit(() =>

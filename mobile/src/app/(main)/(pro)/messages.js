@@ -1,3 +1,5 @@
-export default function PendingScreen() {
-  return null;
+import { MessagesTab } from '../../../components/chat/MessagesTab';
+
+export default function ProfessionalMessagesScreen() {
+  return <MessagesTab userRole="pro" />;
 }

@@ -1,0 +1,23 @@
+import { useServices } from '../context/ServicesContext';
+import { useApiMutation, usePagedQuery } from './useApi';
+
+export function useBlocks() {
+  return usePagedQuery('blocks', '/blocks');
+}
+
+/** A block changes what nearly every list contains, so all queries are refetched in the background. */
+function useBlockMutation(sendRequest) {
+  const { queryClient } = useServices();
+  return useApiMutation(async (api, blockedId) => {
+    await sendRequest(api, blockedId);
+    queryClient.invalidateQueries();
+  });
+}
+
+export function useBlockCreation() {
+  return useBlockMutation((api, blockedId) => api.post('/blocks', { blockedId }));
+}
+
+export function useBlockRemoval() {
+  return useBlockMutation((api, blockedId) => api.delete(`/blocks/${blockedId}`));
+}

@@ -1,0 +1,27 @@
+import { focusManager } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useSyncExternalStore } from 'react';
+import { useApiMutation } from './useApi';
+import { useSession } from './useSession';
+
+/** Marks the newest received message as read while the screen is visible. A failure is retried after the next catch-up. */
+export function useReadReceipt({ id, readSequenceNumber }, { messages, recentQuery }) {
+  const { user } = useSession();
+  const isScreenFocused = useIsFocused();
+  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const { mutate: markRead } = useApiMutation((api, sequenceNumber) =>
+    api.post(`/conversations/${id}/read`, { sequenceNumber }),
+  );
+
+  const sequenceNumber = messages.find((message) => message.senderId !== user?.id)?.sequenceNumber;
+  // Until a catch-up completes, earlier messages may be missing from the screen.
+  const isHistoryCurrent = recentQuery.isSuccess && recentQuery.fetchStatus === 'idle';
+  const needsReceipt =
+    isScreenFocused && isAppActive && isHistoryCurrent && sequenceNumber > readSequenceNumber;
+
+  useEffect(() => {
+    if (needsReceipt) {
+      markRead(sequenceNumber);
+    }
+  }, [markRead, needsReceipt, sequenceNumber]);
+}
