@@ -3,7 +3,8 @@ import { BYTES_PER_MEGABYTE, MAX_IMAGE_BYTES, MAX_PDF_BYTES } from './limits.js'
 export const JPEG_MIME_TYPE = 'image/jpeg';
 export const PDF_MIME_TYPE = 'application/pdf';
 
-/** The longer side of a stored image, in pixels. */
+export const MEDIA_SIZES = ['display', 'thumbnail'];
+/** The longer side of a display image, in pixels. */
 export const MAX_IMAGE_DIMENSION = 2048;
 /** Applies to each business and to each listing. */
 export const MAX_BUSINESS_PHOTO_COUNT = 10;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { MAX_CAPTION_LENGTH } from '../limits.js';
-import { MAX_BUSINESS_PHOTO_COUNT, MEDIA_KIND_RULES } from '../mediaRules.js';
+import { MAX_BUSINESS_PHOTO_COUNT, MEDIA_KIND_RULES, MEDIA_SIZES } from '../mediaRules.js';
 import {
   buildIssue,
   buildQueryNumberSchema,
@@ -12,7 +12,7 @@ import {
 const MAX_FILE_NAME_LENGTH = 255;
 const MAX_SORT_ORDER = 1_000_000;
 
-const kindSchema = z.enum(Object.keys(MEDIA_KIND_RULES));
+export const mediaKindSchema = z.enum(Object.keys(MEDIA_KIND_RULES));
 const captionSchema = buildTextSchema({ maxLength: MAX_CAPTION_LENGTH }).transform((text) => text || null);
 
 /**
@@ -37,7 +37,7 @@ export const photoMediaIdsSchema = buildMediaIdsSchema(MAX_BUSINESS_PHOTO_COUNT)
 
 export const uploadSchema = z.object({
   id: idSchema.optional(),
-  kind: kindSchema,
+  kind: mediaKindSchema,
   caption: captionSchema.optional(),
   sortOrder: buildQueryNumberSchema(z.int().min(0).max(MAX_SORT_ORDER)).optional(),
   fileName: buildTextSchema({ maxLength: MAX_FILE_NAME_LENGTH }),
@@ -49,6 +49,6 @@ export const portfolioOrderSchema = z.object({
   mediaIds: buildMediaIdsSchema(MEDIA_KIND_RULES.portfolio.maxCount),
 });
 
-export const mediaListQuerySchema = pageQuerySchema.extend({ kind: kindSchema.optional() });
+export const mediaListQuerySchema = pageQuerySchema.extend({ kind: mediaKindSchema.optional() });
 
-export const mediaFileQuerySchema = z.object({ size: z.enum(['display', 'thumbnail']).optional() });
+export const mediaFileQuerySchema = z.object({ size: z.enum(MEDIA_SIZES).optional() });

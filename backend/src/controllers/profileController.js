@@ -1,6 +1,6 @@
-import { profileSchema } from '@chairwell/common/schemas/profileSchemas.js';
+import { profileParamsSchema, profileSchema } from '@chairwell/common/schemas/profileSchemas.js';
 import { findOwnProfile } from '../models/profileModel.js';
-import { saveProfile } from '../services/profileService.js';
+import { getReadableProfile, saveProfile } from '../services/profileService.js';
 import { NotFoundError } from '../utils/apiError.js';
 import { parseInput } from '../utils/parseInput.js';
 
@@ -15,4 +15,9 @@ export async function getOwnProfile(request, response) {
 export async function saveOwnProfile(request, response) {
   const values = parseInput(profileSchema, request.body);
   response.json(await saveProfile(request.app.locals, request.user.id, values));
+}
+
+export async function getProfile(request, response) {
+  const { userId } = parseInput(profileParamsSchema, request.params);
+  response.json(await getReadableProfile(request.app.locals, { userId, viewerId: request.user.id }));
 }

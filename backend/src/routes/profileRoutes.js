@@ -6,3 +6,4 @@ export const profileRouter = Router();
 
 profileRouter.get('/me/profile', requireSession, profileController.getOwnProfile);
 profileRouter.put('/me/profile', requireSession, requireRole('pro'), profileController.saveOwnProfile);
+profileRouter.get('/profiles/:userId', requireSession, profileController.getProfile);

@@ -1,1 +1,27 @@
-export const files = {};
+async function readBlob(uri) {
+  return (await fetch(uri)).blob();
+}
+
+export const files = {
+  createUploadPart: async ({ uri, name, mimeType }) =>
+    new File([await readBlob(uri)], name, { type: mimeType }),
+
+  // A browser has no document directory. Unlike an object URL, a data URL is still valid after a reload.
+  async copyToDocuments(uri) {
+    const reader = new FileReader();
+    reader.readAsDataURL(await readBlob(uri));
+    await new Promise((resolve) => reader.addEventListener('loadend', resolve));
+    return reader.result;
+  },
+
+  deleteFile: async () => {},
+
+  deleteAccountFiles: async () => {},
+
+  async shareTextFile({ fileName, mimeType, text }) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    link.download = fileName;
+    link.click();
+  },
+};

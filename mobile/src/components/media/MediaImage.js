@@ -16,9 +16,9 @@ export function MediaImage({
   size,
   fallback,
   fallbackIcon = 'image-outline',
-  contentFit,
   label,
   style,
+  ...imageProps
 }) {
   const { colors } = useTheme();
   const source = useMediaSource(mediaId, size);
@@ -36,10 +36,10 @@ export function MediaImage({
           source={source}
           recyclingKey={mediaId}
           cachePolicy="memory-disk"
-          contentFit={contentFit}
           transition={FADE_DURATION_MS}
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
+          {...imageProps}
         />
       )}
     </View>
@@ -47,5 +47,5 @@ export function MediaImage({
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', pointerEvents: 'box-only' },
 });

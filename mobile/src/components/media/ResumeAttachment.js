@@ -1,0 +1,47 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOwnMedia } from '../../hooks/useMedia';
+import { isUpload } from '../../hooks/useUpload';
+import { Column } from '../ui/Layout';
+import { SwitchRow } from '../ui/SwitchRow';
+import { DocumentRow } from './DocumentRow';
+import { InlineQueryFallback } from './InlineQueryFallback';
+import { ResumeUpload } from './ResumeUpload';
+
+/** `value` is the current resume's id, null if none is attached, or an unfinished upload (see `mediaIdSchema`). */
+export function ResumeAttachment({ value, onChange, isRequired }) {
+  const { t } = useTranslation('media');
+  const query = useOwnMedia('resume');
+  const [isAttached, setIsAttached] = useState(true);
+  const resume = query.data?.[0];
+  const upload = isUpload(value) ? value : null;
+  const attachedId = resume && isAttached ? resume.id : null;
+
+  useEffect(() => {
+    if (!upload && value !== attachedId) {
+      onChange(attachedId);
+    }
+  }, [upload, value, attachedId, onChange]);
+
+  function handleUploaded() {
+    setIsAttached(true);
+    onChange(upload.id);
+  }
+
+  return (
+    <Column gap="xs">
+      <InlineQueryFallback query={query} />
+      {resume && <DocumentRow document={resume} />}
+      {resume && !isRequired && (
+        <SwitchRow label={t('resume.attach')} value={isAttached} onChange={setIsAttached} />
+      )}
+      <ResumeUpload
+        upload={upload}
+        hasResume={Boolean(resume)}
+        onPick={onChange}
+        onUploaded={handleUploaded}
+        onRemove={() => onChange(attachedId)}
+      />
+    </Column>
+  );
+}

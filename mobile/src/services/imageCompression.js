@@ -1,0 +1,22 @@
+import { JPEG_MIME_TYPE, MAX_IMAGE_DIMENSION } from '@chairwell/common/mediaRules.js';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+const JPEG_QUALITY = 0.85;
+const JPEG_OUTPUT = { format: SaveFormat.JPEG, mimeType: JPEG_MIME_TYPE };
+const PNG_OUTPUT = { format: SaveFormat.PNG, mimeType: 'image/png' };
+
+/** Scales the image down to the server's display size. Returns the `{ uri, mimeType }` of the copy. */
+export async function compressImage({ uri, mimeType }) {
+  // Android encodes transparent pixels as black in a JPEG, which would hide line art.
+  const output = mimeType === PNG_OUTPUT.mimeType ? PNG_OUTPUT : JPEG_OUTPUT;
+  const context = ImageManipulator.manipulate(uri);
+  const original = await context.renderAsync();
+  const longerSide = original.width > original.height ? 'width' : 'height';
+  const resized = await context
+    .resize({ [longerSide]: Math.min(original[longerSide], MAX_IMAGE_DIMENSION) })
+    .renderAsync();
+  const result = await resized.saveAsync({ format: output.format, compress: JPEG_QUALITY });
+  // Each holds a native bitmap, and the garbage collector is too slow for a selection of 30 photos.
+  [context, original, resized].forEach((sharedObject) => sharedObject.release());
+  return { uri: result.uri, mimeType: output.mimeType };
+}
