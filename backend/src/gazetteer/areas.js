@@ -49,6 +49,18 @@ const ALL_AREA_NAMES = [
   ...COUNTRY_CODES.flatMap((code) => buildAreaNames(code, [code])),
 ];
 
+export function isRegionCode(areaCode) {
+  return areaCode.includes('.');
+}
+
+export function getCountryCode(areaCode) {
+  return areaCode.slice(0, 2);
+}
+
+export function isRegionInAreas(areaCode, areaCodes) {
+  return isRegionCode(areaCode) && areaCodes.includes(getCountryCode(areaCode));
+}
+
 function getUniqueCodes(areas) {
   return [...new Set(areas.map((area) => area.code))];
 }

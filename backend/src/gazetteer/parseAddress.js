@@ -1,5 +1,5 @@
 import { hasDigit, isProperName, isUnitType, joinWords } from './addressWords.js';
-import { findMajorAreaCodes } from './areas.js';
+import { findMajorAreaCodes, isRegionCode } from './areas.js';
 import { tokenizeText } from './tokenizeText.js';
 
 // Captures a ZIP code without its +4 part, or the first half of a Canadian postal code.
@@ -15,7 +15,7 @@ function splitTrailingNumbers(tokens) {
   }
   const startIndex = tokens.slice(0, endIndex).findLastIndex((token) => !hasDigit(token)) + 1;
   // In "10001 Washington", the state's name is a street, and the number is a house number.
-  if (startIndex === 0 && areaCodes.some((code) => code.includes('.'))) {
+  if (startIndex === 0 && areaCodes.some(isRegionCode)) {
     return { nameTokens: tokens, numberTokens: [] };
   }
   return {

@@ -5,6 +5,7 @@ import { normalizeName } from './tokenizeText.js';
 
 // Smaller towns have 700,000 alternate names, nearly all transliterations, which would triple the import.
 const MIN_ALTERNATE_NAME_POPULATION = 50_000;
+const MIN_ABBREVIATION_POPULATION = 500_000;
 
 function getCityKey(countryCode, name, lat) {
   return `${countryCode} ${name} ${Number(lat).toFixed(2)}`;
@@ -32,15 +33,25 @@ async function updateRegionCodes(cities) {
   });
 }
 
-function buildNameRows({ id, name, asciiName, alternateNamesText, population }) {
-  const primaryNames = [...new Set([name, asciiName])].map(normalizeName);
-  const otherNames =
-    population >= MIN_ALTERNATE_NAME_POPULATION ? alternateNamesText.split(',').map(normalizeName) : [];
-  return [...new Set([...primaryNames, ...otherNames])].filter(Boolean).map((normalizedName) => ({
-    name: normalizedName,
-    cityId: id,
-    population,
-    isPrimary: primaryNames.includes(normalizedName),
+function getAlternateNames({ alternateNamesText, population }) {
+  if (population < MIN_ALTERNATE_NAME_POPULATION) {
+    return [];
+  }
+  // People say "NYC" and "LA", but a smaller city's short names are airport codes, such as "USA".
+  const minLength = population >= MIN_ABBREVIATION_POPULATION ? 2 : 4;
+  return alternateNamesText
+    .split(',')
+    .map(normalizeName)
+    .filter((name) => name.length >= minLength);
+}
+
+function buildNameRows(city) {
+  const primaryNames = [...new Set([city.name, city.asciiName])].map(normalizeName);
+  return [...new Set([...primaryNames, ...getAlternateNames(city)])].map((name) => ({
+    name,
+    cityId: city.id,
+    population: city.population,
+    isPrimary: primaryNames.includes(name),
   }));
 }
 

@@ -52,7 +52,7 @@ function buildFuzzyMatches(name) {
 const MATCH_BUILDERS = { exact: buildExactMatches, prefix: buildPrefixMatches, fuzzy: buildFuzzyMatches };
 
 /** Returns the cities that match the normalized `name`, ranked by match, population and distance from the bias. */
-export function findCities(database, { name, matchType, areaCodes, minPopulation = 0, biasCoordinates }) {
+export function findCities(database, { name, matchType, areaCodes, minPopulation, biasCoordinates }) {
   const distanceKm = biasCoordinates ? buildDistanceKm(biasCoordinates) : sql`0`;
   return queryRows(
     database,
@@ -68,18 +68,22 @@ export function findCities(database, { name, matchType, areaCodes, minPopulation
   );
 }
 
-/** Returns the cities around `lat` and `lng`, nearest first. */
+/** Returns the cities around `lat` and `lng`, nearest first. With `areaCodes`, returns only those in the areas. */
 export function findNearbyCities(database, { lat, lng, areaCodes }) {
+  const isInArea = buildAreaCondition(areaCodes);
   // The index measures in degrees, so its candidates are sorted again by true distance.
+  const planarDistance = sql`point(lng, lat) <-> point(${lng}, ${lat})`;
+  // The filtered scan stops at one row, because an area with too few cities would make it read the whole index.
   return queryRows(
     database,
     sql`
       SELECT ${CITY_COLUMNS}, cities.is_district, ${buildDistanceKm({ lat, lng })} AS distance_km
       FROM (
-        SELECT * FROM cities WHERE ${buildAreaCondition(areaCodes)}
-        ORDER BY point(lng, lat) <-> point(${lng}, ${lat})
-        LIMIT ${CANDIDATE_COUNT}
+        (SELECT * FROM cities ORDER BY ${planarDistance} LIMIT ${CANDIDATE_COUNT})
+        UNION
+        (SELECT * FROM cities WHERE ${isInArea} ORDER BY ${planarDistance} LIMIT 1)
       ) AS cities
+      WHERE ${isInArea}
       ORDER BY distance_km`,
   );
 }

@@ -54,10 +54,10 @@ function isPostalCodeConsistent(postalCode, { nameTokens, hasHouseNumber }, citi
     : hasHouseNumber;
 }
 
-async function geocodePostalCode(pool, { code, label, areaCode, lat, lng }, address) {
+async function geocodePostalCode(pool, { code, label, areaCode, lat, lng }, typedAddress) {
   const city = await findEnclosingCity(pool, { lat, lng, areaCodes: [areaCode] });
   const postalLabel = label ?? `${formatCityLabel(city)} ${code}`;
-  const addressLabel = address.hasHouseNumber ? address.text : postalLabel;
+  const addressLabel = typedAddress ?? postalLabel;
   return buildLocation(city, { label: postalLabel, addressLabel, lat, lng, precision: 'postal_code' });
 }
 
@@ -75,7 +75,8 @@ export async function geocodeQuery({ pool }, { query, biasCoordinates }) {
   const postalCode = address.postalCode && (await gazetteerModel.findPostalCode(pool, address.postalCode));
   const { cities, streetText } = await findAddressCities(pool, address, postalCode ?? biasCoordinates);
   if (postalCode && isPostalCodeConsistent(postalCode, address, cities)) {
-    return [await geocodePostalCode(pool, postalCode, address)];
+    const hasStreet = address.hasHouseNumber || streetText !== '';
+    return [await geocodePostalCode(pool, postalCode, hasStreet ? address.text : null)];
   }
   return cities
     .map((city) => buildLocation(city, { addressLabel: formatAddressLabel(address, streetText, city) }))

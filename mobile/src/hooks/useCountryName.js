@@ -9,5 +9,5 @@ import { useSettings } from './useSettings';
 /** Returns a function from an ISO country code to the country's name in the app's language. */
 export function useCountryName() {
   const { locale } = useSettings();
-  return (countryCode) => countries.getName(countryCode, locale, { select: 'alias' });
+  return (countryCode) => countries.getName(countryCode, locale);
 }

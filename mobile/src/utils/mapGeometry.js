@@ -33,6 +33,15 @@ export function getRegionBounds({ lat, lng, latSpan, lngSpan }) {
   ];
 }
 
+export function convertBoundsToRegion({ lat, lng }, [west, south, east, north]) {
+  const lngSpan = east >= west ? east - west : east + 360 - west;
+  return { lat, lng, latSpan: north - south, lngSpan };
+}
+
+export function scaleRegion(region, factor) {
+  return { ...region, latSpan: region.latSpan * factor, lngSpan: region.lngSpan * factor };
+}
+
 /** Returns the fractional tile zoom at which `region` fills a map that is `mapWidth` points wide. */
 export function getRegionZoom(region, mapWidth) {
   return Math.log2((360 * mapWidth) / (region.lngSpan * TILE_SIZE_POINTS));

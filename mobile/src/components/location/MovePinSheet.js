@@ -2,6 +2,7 @@ import { computeDistanceKm } from '@chairwell/common/distance.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useToast } from '../../hooks/useToast';
 import { radius } from '../../theme';
 import { buildRegion, wrapLongitude } from '../../utils/mapGeometry';
 import { AddressPin } from '../map/AddressPin';
@@ -20,21 +21,30 @@ const MAP_HEIGHT_RATIO = 0.42;
 /** Moves the point of `location` by panning the map under a fixed pin. Calls `onMove({ lat, lng })`. */
 export function MovePinSheet({ location, onMove, onClose }) {
   const { t } = useTranslation('location');
+  const { showSuccess } = useToast();
   const { height } = useWindowDimensions();
   const mapRef = useRef(null);
   const [point, setPoint] = useState({ lat: location.lat, lng: location.lng });
-  const isTooFar = computeDistanceKm(location, point) > MAX_MOVE_DISTANCE_KM;
+
+  function isNearAddress(coordinates) {
+    return computeDistanceKm(location, coordinates) <= MAX_MOVE_DISTANCE_KM;
+  }
+
+  function confirmPoint(coordinates) {
+    onClose();
+    onMove(coordinates);
+  }
 
   function handleLocate(coordinates) {
-    setPoint(coordinates);
-    mapRef.current.showRegion(buildRegion(coordinates, VISIBLE_RADIUS_KM));
+    if (isNearAddress(coordinates)) {
+      confirmPoint(coordinates);
+      showSuccess(t('movePin.located'));
+    } else {
+      mapRef.current.showRegion(buildRegion(coordinates, VISIBLE_RADIUS_KM));
+    }
   }
 
-  function handleConfirm() {
-    onClose();
-    onMove(point);
-  }
-
+  const isTooFar = !isNearAddress(point);
   return (
     <Sheet
       title={t('movePin.title')}
@@ -42,7 +52,7 @@ export function MovePinSheet({ location, onMove, onClose }) {
       actions={
         <>
           {isTooFar && <Notice role="alert" tone="warning" message={t('movePin.tooFar')} />}
-          <Button label={t('movePin.confirm')} disabled={isTooFar} onPress={handleConfirm} />
+          <Button label={t('movePin.confirm')} disabled={isTooFar} onPress={() => confirmPoint(point)} />
         </>
       }
     >

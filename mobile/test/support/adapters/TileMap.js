@@ -1,19 +1,15 @@
 import { useImperativeHandle } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-/** Renders each marker as a button. A test reads the other props, and pans with the `regionChange` event. */
-export function TileMap({ ref, markers, isInteractive, onRegionChange, ...mapProps }) {
-  useImperativeHandle(ref, () => ({ showRegion: onRegionChange }));
+/** Renders only the markers. A test reads the other props, and pans by firing the `regionChange` event. */
+export function TileMap({ ref, markers, isInteractive, ...mapProps }) {
+  useImperativeHandle(ref, () => ({ showRegion: mapProps.onRegionChange }));
   return (
-    <View
-      testID={isInteractive ? 'interactive-map' : 'static-map'}
-      onRegionChange={onRegionChange}
-      {...mapProps}
-    >
-      {markers.map(({ key, label, content, onPress }) => (
-        <Pressable key={key} role="button" aria-label={label} onPress={onPress}>
+    <View testID={isInteractive ? 'interactive-map' : 'static-map'} {...mapProps}>
+      {markers.map(({ key, content, onPress }) => (
+        <View key={key} onPress={onPress}>
           {content}
-        </Pressable>
+        </View>
       ))}
     </View>
   );
