@@ -29,6 +29,10 @@ export function countDaysUntil(date, timeZone) {
   return differenceInCalendarDays(parseISO(date), getCurrentDate(timeZone));
 }
 
+export function hasAvailabilityEnded({ availableUntil, timeZone }) {
+  return availableUntil !== null && countDaysUntil(availableUntil, timeZone) < 0;
+}
+
 export function isExpiryDateAllowed(expiresOn, timeZone) {
   const dayCount = countDaysUntil(expiresOn, timeZone);
   return dayCount >= MIN_EXPIRY_DAYS && dayCount <= MAX_EXPIRY_DAYS;

@@ -27,14 +27,14 @@ import { photoMediaIdsSchema } from './mediaSchemas.js';
 // Large enough for a yearly salary in dong or rupiah.
 const MAX_AMOUNT = 10_000_000_000;
 
-const amountSchema = z
+const decimalSchema = z
   .number()
-  .positive()
-  .max(MAX_AMOUNT)
   .refine(
     (amount) => Number(amount.toFixed(2)) === amount,
     buildIssue('invalid', 'amount must have at most 2 decimal places'),
   );
+
+const amountSchema = decimalSchema.positive().max(MAX_AMOUNT);
 
 const baseListingSchema = z.object({
   id: idSchema.optional(),
@@ -58,7 +58,7 @@ const jobSchema = baseListingSchema.extend({
   resumeRequired: z.boolean().optional(),
   workerClassification: z.enum(WORKER_CLASSIFICATIONS).nullish(),
   guaranteedWeeklyPay: amountSchema.nullish(),
-  productChargePercent: z.number().min(0).max(100).nullish(),
+  productChargePercent: decimalSchema.min(0).max(100).nullish(),
   benefits: buildEnumSetSchema(BENEFITS).optional(),
 });
 

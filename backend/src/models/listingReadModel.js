@@ -13,7 +13,7 @@ export function findReadableListing(database, { listingId, viewerId }) {
     database,
     sql`
       SELECT ${LISTING_BASE_COLUMNS}, listings.title, listings.description, listings.photo_media_ids,
-        listings.created_at, listings.removed_at, ${LISTING_EXPIRY_DATE} AS expires_on,
+        listings.time_zone, listings.created_at, listings.removed_at, ${LISTING_EXPIRY_DATE} AS expires_on,
         EXISTS (SELECT FROM saved_listings WHERE user_id = ${viewerId} AND listing_id = listings.id) AS is_saved,
         (
           SELECT json_build_object('id', id, 'status', status) FROM applications

@@ -1,5 +1,9 @@
 import { MAX_EXPIRY_DAYS, MIN_EXPIRY_DAYS } from '@chairwell/common/limits.js';
-import { countDaysUntil, isExpiryDateAllowed, suggestExpiryDate } from '@chairwell/common/listingExpiry.js';
+import {
+  hasAvailabilityEnded,
+  isExpiryDateAllowed,
+  suggestExpiryDate,
+} from '@chairwell/common/listingExpiry.js';
 import { findListingAction, isListingActionAllowed } from '@chairwell/common/listingStatus.js';
 import { lockListing, updateListingExpiry, updateListingStatus } from '../models/listingModel.js';
 import { ApiError, NotFoundError, ValidationError } from '../utils/apiError.js';
@@ -22,7 +26,7 @@ export async function lockOwnListing(transaction, { listingId, ownerId }) {
 }
 
 export function assertStillAvailable({ availableUntil, timeZone }) {
-  if (availableUntil && countDaysUntil(availableUntil, timeZone) < 0) {
+  if (hasAvailabilityEnded({ availableUntil, timeZone })) {
     const message = `availableUntil "${availableUntil}" has passed in ${timeZone}`;
     throw new ValidationError({ availableUntil: { code: 'availability_ended', message } });
   }

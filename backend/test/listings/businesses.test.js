@@ -37,7 +37,7 @@ describe('POST /businesses', () => {
   for (const [fieldName, value, expectedCode] of [
     ['name', '  ', 'required'],
     ['name', 'Juni\0per', 'invalid_character'],
-    ['name', 'Fuck Salon', 'offensive_language'],
+    ['name', 'Retard Cuts', 'offensive_language'],
     ['type', 'garage', 'invalid'],
     ['lat', 91, 'too_big'],
     ['lng', '-97.7', 'invalid'],

@@ -33,7 +33,7 @@ describe('POST /listings', () => {
     ['job', { status: 'paused' }, 'status', 'invalid'],
     ['job', { title: 'Hair' }, 'title', 'too_short'],
     ['job', { title: 'x'.repeat(81) }, 'title', 'too_long'],
-    ['job', { title: 'Fucking great job' }, 'title', 'offensive_language'],
+    ['job', { title: 'No retards' }, 'title', 'offensive_language'],
     ['job', { description: 'a\0b' }, 'description', 'invalid_character'],
     ['job', { profession: null }, 'profession', 'required'],
     ['job', { employmentType: null }, 'employmentType', 'required'],
