@@ -46,7 +46,7 @@ const LINE_BUILDERS = {
   rent: ({ rate, rentPeriod, weeklyDays, weeklySales, productChargePercent, supplyCostPercent }) => {
     const quantity = rentPeriod === 'day' ? weeklyDays : RENT_PERIODS_PER_WEEK[rentPeriod];
     return [
-      { type: 'sales', amount: weeklySales },
+      { type: 'sales', percent: 100, baseAmount: weeklySales, amount: weeklySales },
       { type: 'rent', rate, rentPeriod, quantity, amount: -rate * quantity },
       buildCostLine('supplies', supplyCostPercent, weeklySales),
       buildCostLine('productCharge', productChargePercent, weeklySales),

@@ -23,3 +23,15 @@ export function isChannelEnabled(notificationSettings, category, channel) {
 export function getNotificationTextKey({ type, details }) {
   return type === 'application_status_changed' ? `statuses.${details.status}` : `types.${type}`;
 }
+
+/** Returns the names in a notification's text. A name is null once its listing is removed or account deleted. */
+export function getDisplayedNames(notification, t) {
+  const businessName = notification.businessName ?? t('inbox:deletedAccount');
+  const proName = notification.proName ?? t('inbox:deletedAccount');
+  return {
+    businessName,
+    proName,
+    counterpartName: notification.isOwnListing ? proName : businessName,
+    listingTitle: notification.listingTitle ?? t('inbox:removedListing'),
+  };
+}

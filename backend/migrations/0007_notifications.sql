@@ -27,16 +27,22 @@ CREATE INDEX ON conversations (pro_id) WHERE pro_unread > 0 AND pro_emailed_sequ
 CREATE INDEX ON conversations (owner_id)
 WHERE owner_unread > 0 AND owner_emailed_sequence_number < last_sequence_number;
 
--- One row for each unread message that the email job has not processed for its recipient, user_id.
+-- One row for each conversation with unread messages that the email job has not processed for user_id.
 CREATE VIEW pending_message_emails AS
-  SELECT pro_id AS user_id, conversation_id, sequence_number, sent_at
-  FROM conversations JOIN messages ON conversation_id = conversations.id
-  WHERE pro_unread > 0 AND pro_emailed_sequence_number < last_sequence_number
-    AND sequence_number > greatest(pro_read_sequence_number, pro_emailed_sequence_number)
-    AND sender_id IS DISTINCT FROM pro_id
-  UNION ALL
-  SELECT owner_id, conversation_id, sequence_number, sent_at
-  FROM conversations JOIN messages ON conversation_id = conversations.id
-  WHERE owner_unread > 0 AND owner_emailed_sequence_number < last_sequence_number
-    AND sequence_number > greatest(owner_read_sequence_number, owner_emailed_sequence_number)
-    AND sender_id IS DISTINCT FROM owner_id;
+  SELECT user_id, conversation_id, pending_messages.*
+  FROM (
+    SELECT pro_id, id, greatest(pro_read_sequence_number, pro_emailed_sequence_number)
+    FROM conversations
+    WHERE pro_unread > 0 AND pro_emailed_sequence_number < last_sequence_number
+    UNION ALL
+    SELECT owner_id, id, greatest(owner_read_sequence_number, owner_emailed_sequence_number)
+    FROM conversations
+    WHERE owner_unread > 0 AND owner_emailed_sequence_number < last_sequence_number
+  ) AS recipients (user_id, conversation_id, processed_sequence_number),
+  LATERAL (
+    SELECT count(*) AS message_count, min(sent_at) AS first_sent_at, max(sequence_number) AS sequence_number
+    FROM messages
+    WHERE conversation_id = recipients.conversation_id AND sequence_number > processed_sequence_number
+      AND sender_id IS DISTINCT FROM user_id
+  ) AS pending_messages
+  WHERE message_count > 0;

@@ -18,7 +18,7 @@ export function listActivityRecipients(database, limit) {
       FROM (
         SELECT user_id, email_due_at FROM notifications WHERE type <> ${DAILY_EMAIL_TYPE}
         UNION ALL
-        SELECT user_id, sent_at + make_interval(mins => ${UNREAD_EMAIL_DELAY_MINUTES})
+        SELECT user_id, first_sent_at + make_interval(mins => ${UNREAD_EMAIL_DELAY_MINUTES})
         FROM pending_message_emails
       ) AS pending_emails
       WHERE email_due_at <= now()
@@ -45,19 +45,14 @@ export function listPendingConversations(database, userId) {
   return queryRows(
     database,
     sql`
-      SELECT pending.*, ${buildNameColumns(sql`conversations.pro_id`)},
-        senders.id = conversations.pro_id AS is_from_professional,
+      SELECT pending.*, ${buildNameColumns({ proId: sql`conversations.pro_id`, recipientId: userId })},
         senders.suspended_at IS NULL AND ${buildNotBlockedCondition(userId, sql`senders.id`)} AS is_deliverable
-      FROM (
-        SELECT conversation_id, count(*)::integer AS message_count, max(sequence_number) AS sequence_number
-        FROM pending_message_emails
-        WHERE user_id = ${userId}
-        GROUP BY conversation_id
-      ) AS pending
+      FROM pending_message_emails AS pending
       JOIN conversations ON conversations.id = pending.conversation_id
       JOIN listings ON listings.id = conversations.listing_id
       JOIN users AS senders
         ON senders.id IN (conversations.pro_id, conversations.owner_id) AND senders.id <> ${userId}
+      WHERE pending.user_id = ${userId}
       ORDER BY conversations.id`,
   );
 }

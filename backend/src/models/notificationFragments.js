@@ -10,12 +10,10 @@ export const NOTIFICATION_JOINS = sql`
   LEFT JOIN listings ON listings.id = notifications.listing_id
   LEFT JOIN applications ON applications.id = notifications.application_id`;
 
-/**
- * Returns the names that a notification's text needs, for a row of `listings` and the professional `proId`.
- * Each is NULL once its listing is removed or its account is deleted.
- */
-export function buildNameColumns(proId) {
+/** Returns the columns that `getDisplayedNames` reads, for a row of `listings` and the professional `proId`. */
+export function buildNameColumns({ proId, recipientId }) {
   return sql`
+    listings.owner_id IS NOT DISTINCT FROM ${recipientId} AS is_own_listing,
     CASE WHEN listings.removed_at IS NULL THEN listings.title END AS listing_title,
     (
       SELECT nullif(businesses.name, '') FROM businesses JOIN users ON users.id = businesses.owner_id
@@ -31,4 +29,5 @@ export function buildNameColumns(proId) {
 export const NOTIFICATION_COLUMNS = sql`
   notifications.id, notifications.user_id, notifications.type, notifications.listing_id,
   notifications.application_id, notifications.details, notifications.created_at, notifications.read_at,
-  listings.time_zone, ${buildNameColumns(sql`applications.pro_id`)}`;
+  listings.time_zone,
+  ${buildNameColumns({ proId: sql`applications.pro_id`, recipientId: sql`notifications.user_id` })}`;

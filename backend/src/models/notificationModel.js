@@ -52,7 +52,7 @@ export async function countUnreadNotifications(database, userId) {
   const { unreadCount } = await queryRow(
     database,
     sql`
-      SELECT count(*)::integer AS unread_count
+      SELECT count(*) AS unread_count
       FROM (
         SELECT FROM notifications
         WHERE user_id = ${userId} AND read_at IS NULL AND ${NOTIFICATION_IS_UNBLOCKED}

@@ -1,4 +1,4 @@
-import { getNotificationTextKey } from '@chairwell/common/notificationTypes.js';
+import { getDisplayedNames, getNotificationTextKey } from '@chairwell/common/notificationTypes.js';
 import { getTranslator } from '../i18n/index.js';
 
 const START_TIME_FORMAT = {
@@ -9,19 +9,11 @@ const START_TIME_FORMAT = {
   timeZoneName: 'short',
 };
 
-function getDisplayedNames(t, { listingTitle, businessName, proName }) {
-  return {
-    listingTitle: listingTitle ?? t('removedListing'),
-    businessName: businessName ?? t('deletedAccount'),
-    proName: proName ?? t('deletedAccount'),
-  };
-}
-
 export function formatNotificationText(notification, locale) {
   const t = getTranslator(locale, 'notifications');
   const { details, timeZone } = notification;
   return t(`inbox:${getNotificationTextKey(notification)}.body`, {
-    ...getDisplayedNames(t, notification),
+    ...getDisplayedNames(notification, t),
     count: details.count,
     startsAt:
       details.startsAt &&
@@ -31,7 +23,5 @@ export function formatNotificationText(notification, locale) {
 
 export function formatUnreadMessagesText(conversation, locale) {
   const t = getTranslator(locale, 'notifications');
-  const { listingTitle, businessName, proName } = getDisplayedNames(t, conversation);
-  const senderName = conversation.isFromProfessional ? proName : businessName;
-  return t('unreadMessages', { count: conversation.messageCount, senderName, listingTitle });
+  return t('unreadMessages', { ...getDisplayedNames(conversation, t), count: conversation.messageCount });
 }

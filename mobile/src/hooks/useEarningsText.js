@@ -19,7 +19,7 @@ export function useEarningsText(currency) {
     return isUpperBound ? t('upTo', { amount: formatAmount(high.total) }) : formatAmount(low.total);
   }
 
-  /** Returns the arithmetic behind a line's amount, or null for an amount that the user entered. */
+  /** Returns the arithmetic behind a line's amount, or null if there is none. */
   function formatFormula({ type, rate, rentPeriod, quantity = 0, percent, baseAmount }) {
     if (percent) {
       return t('formulas.percentage', { percent: formatNumber(percent), amount: formatAmount(baseAmount) });

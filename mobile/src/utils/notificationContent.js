@@ -1,4 +1,4 @@
-import { getNotificationTextKey } from '@chairwell/common/notificationTypes.js';
+import { getDisplayedNames, getNotificationTextKey } from '@chairwell/common/notificationTypes.js';
 
 /** Returns the `{ title, body }` of an inbox notification. */
 export function describeNotification(notification, t, { formatDate, formatTime }) {
@@ -7,9 +7,7 @@ export function describeNotification(notification, t, { formatDate, formatTime }
   return {
     title: t(`${textKey}.title`),
     body: t(`${textKey}.body`, {
-      listingTitle: notification.listingTitle ?? t('common:removedListing'),
-      businessName: notification.businessName ?? t('common:deletedAccount'),
-      proName: notification.proName ?? t('common:deletedAccount'),
+      ...getDisplayedNames(notification, t),
       startsAt: startsAt && `${formatDate(startsAt)}, ${formatTime(startsAt)}`,
       count,
     }),

@@ -1,3 +1,4 @@
+import { estimateWeeklyEarnings } from '@chairwell/common/earnings.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
@@ -15,7 +16,7 @@ function AxisLabel({ children }) {
   );
 }
 
-function LegendItem({ label, strokeProps }) {
+function LegendItem({ label, value, strokeProps }) {
   return (
     <Row>
       <Svg width={24} height={4}>
@@ -24,6 +25,7 @@ function LegendItem({ label, strokeProps }) {
       <Text variant="footnote" style={styles.legendLabel}>
         {label}
       </Text>
+      {value && <Text variant="label">{value}</Text>}
     </Row>
   );
 }
@@ -37,6 +39,11 @@ export function BreakEvenChart({ pair, inputs, breakEvenSales }) {
   const rentStroke = { stroke: colors.accent, strokeWidth: 3 };
   const commissionStroke = { stroke: colors.info, strokeWidth: 3, strokeDasharray: '9 4' };
   const salesStroke = { stroke: colors.outline, strokeWidth: 2, strokeDasharray: '2 4' };
+
+  function renderListingLegend(listing, strokeProps) {
+    const { total } = estimateWeeklyEarnings(listing, inputs).low;
+    return <LegendItem label={listing.title} value={formatAmount(total)} strokeProps={strokeProps} />;
+  }
 
   return (
     <>
@@ -68,12 +75,12 @@ export function BreakEvenChart({ pair, inputs, breakEvenSales }) {
         </Row>
       </Column>
       <Column gap="xs">
-        <LegendItem label={pair.rentListing.title} strokeProps={rentStroke} />
-        <LegendItem label={pair.commissionListing.title} strokeProps={commissionStroke} />
         <LegendItem
           label={t('breakEven.currentSales', { amount: formatAmount(inputs.weeklySales) })}
           strokeProps={salesStroke}
         />
+        {renderListingLegend(pair.rentListing, rentStroke)}
+        {renderListingLegend(pair.commissionListing, commissionStroke)}
       </Column>
     </>
   );

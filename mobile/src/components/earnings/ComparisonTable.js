@@ -5,20 +5,17 @@ import { Card } from '../ui/Card';
 import { ComparisonHeader } from './ComparisonHeader';
 import { ComparisonRow } from './ComparisonRow';
 
-const LINE_TYPES = [
-  'sales',
-  'commission',
-  'wages',
-  'salary',
-  'guarantee',
-  'tips',
-  'rent',
-  'supplies',
-  'productCharge',
-];
+const LINE_TYPES_BY_ROW = {
+  pay: ['sales', 'commission', 'wages', 'salary'],
+  rent: ['rent'],
+  supplies: ['supplies'],
+  productCharge: ['productCharge'],
+  guarantee: ['guarantee'],
+  tips: ['tips'],
+};
 
-function findLine({ estimate }, lineType) {
-  return estimate?.low.lines.find((line) => line.type === lineType);
+function findLine({ estimate }, rowName) {
+  return estimate?.low.lines.find((line) => LINE_TYPES_BY_ROW[rowName].includes(line.type));
 }
 
 export function ComparisonTable({ listings, inputs, currency }) {
@@ -28,6 +25,9 @@ export function ComparisonTable({ listings, inputs, currency }) {
     listing,
     estimate: listing.currency === currency ? estimateWeeklyEarnings(listing, inputs) : null,
   }));
+  const rowNames = Object.keys(LINE_TYPES_BY_ROW).filter((rowName) =>
+    columns.some((column) => findLine(column, rowName)),
+  );
 
   function getTotalCell({ listing, estimate }) {
     if (!estimate) {
@@ -47,8 +47,8 @@ export function ComparisonTable({ listings, inputs, currency }) {
     return estimate && { text: formatAmount(roundToCents(estimate.low.total / inputs.weeklyHours)) };
   }
 
-  function getLineCell(column, lineType) {
-    const line = findLine(column, lineType);
+  function getLineCell(column, rowName) {
+    const line = findLine(column, rowName);
     return line && { text: formatAmount(line.amount), caption: formatFormula(line) };
   }
 
@@ -62,16 +62,14 @@ export function ComparisonTable({ listings, inputs, currency }) {
         variant="bodyStrong"
       />
       <ComparisonRow label={t('comparison.hourly')} columns={columns} getCell={getHourlyCell} />
-      {LINE_TYPES.filter((lineType) => columns.some((column) => findLine(column, lineType))).map(
-        (lineType) => (
-          <ComparisonRow
-            key={lineType}
-            label={t(`lines.${lineType}`)}
-            columns={columns}
-            getCell={(column) => getLineCell(column, lineType)}
-          />
-        ),
-      )}
+      {rowNames.map((rowName) => (
+        <ComparisonRow
+          key={rowName}
+          label={t(`lines.${rowName}`)}
+          columns={columns}
+          getCell={(column) => getLineCell(column, rowName)}
+        />
+      ))}
     </Card>
   );
 }
