@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '40%' },
 });
