@@ -17,7 +17,12 @@ export function createMessageSender({ socketClient, mediaService, queueStore, on
   async function advanceMessage(message, signal) {
     const { clientId, conversationId, body, photoFile, mediaId } = message;
     if (photoFile && !mediaId) {
-      const mediaItem = await mediaService.uploadFile({ id: clientId, kind: 'chat', file: photoFile });
+      const mediaItem = await mediaService.uploadFile({
+        id: clientId,
+        kind: 'chat',
+        file: photoFile,
+        signal,
+      });
       updateMessage(clientId, { mediaId: mediaItem.id });
     } else {
       onSent(message, await emitMessage(socketClient, { clientId, conversationId, body, mediaId }, signal));
