@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
 import { Chip } from './Chip';
-import { Row } from './Layout';
 
 /**
  * Selects from `options`, each `{ value, label }`. With `isMultiple`, `value` is an array. With `isOptional`,
@@ -18,7 +18,7 @@ export function ChipGroup({ label, options, value, onChange, isMultiple, isOptio
   }
 
   return (
-    <Row canWrap role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
+    <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -29,11 +29,11 @@ export function ChipGroup({ label, options, value, onChange, isMultiple, isOptio
           onPress={() => onChange(getNextValue(option.value))}
         />
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Each chip's touch target already extends above and below its pill.
-  group: { rowGap: 0 },
+  // There is no row gap, because each chip's touch target already extends above and below its pill.
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });
