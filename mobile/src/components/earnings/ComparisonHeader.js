@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
+import { LISTING_KIND_ICONS } from '../../utils/listingKindIcons';
 import { MediaImage } from '../media/MediaImage';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-
-const KIND_ICONS = { job: 'briefcase-outline', rental: 'key-outline' };
 
 export function ComparisonHeader({ listings }) {
   return (
@@ -20,7 +19,7 @@ export function ComparisonHeader({ listings }) {
           <MediaImage
             mediaId={listing.coverMediaId}
             size="thumbnail"
-            fallbackIcon={KIND_ICONS[listing.kind]}
+            fallbackIcon={LISTING_KIND_ICONS[listing.kind]}
             style={styles.photo}
           />
           <Text variant="label" numberOfLines={3}>

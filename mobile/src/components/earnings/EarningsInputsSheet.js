@@ -1,17 +1,14 @@
 import { parseAmount } from '@chairwell/common/amounts.js';
 import { RENT_PERIODS_PER_WEEK } from '@chairwell/common/rent.js';
 import { earningsInputsSchema } from '@chairwell/common/schemas/earningsSchemas.js';
-import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useEarningsInputs } from '../../hooks/useEarnings';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
-import { DiscardDialog } from '../form/DiscardDialog';
 import { FormAmountField } from '../form/FormAmountField';
+import { FormSheet } from '../form/FormSheet';
 import { FormTextField } from '../form/FormTextField';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { Sheet } from '../ui/Sheet';
 
 const DEFAULT_INPUTS = { weeklyHours: 40, weeklyDays: RENT_PERIODS_PER_WEEK.day };
 
@@ -23,8 +20,7 @@ function mapFields(values, convertValue) {
 export function EarningsInputsSheet({ currency, onClose }) {
   const { t } = useTranslation('earnings');
   const { inputs, saveInputs } = useEarningsInputs(currency);
-  const [isDiscarding, setIsDiscarding] = useState(false);
-  const { control, submitForm } = useValidatedForm({
+  const form = useValidatedForm({
     schema: earningsInputsSchema,
     defaultValues: mapFields(inputs ?? DEFAULT_INPUTS, (value) => String(value ?? '')),
     buildInput: (values) => mapFields(values, (text) => parseAmount(text) ?? undefined),
@@ -33,13 +29,15 @@ export function EarningsInputsSheet({ currency, onClose }) {
       onClose();
     },
   });
-  const { isDirty } = useFormState({ control });
+  const { control } = form;
 
   return (
-    <Sheet
+    <FormSheet
       title={t('inputs.title')}
-      onClose={isDirty ? () => setIsDiscarding(true) : onClose}
-      actions={<Button label={t('common:actions.save')} onPress={submitForm} />}
+      form={form}
+      submitLabel={t('common:actions.save')}
+      SubmitButton={Button}
+      onClose={onClose}
     >
       <Notice icon="lock-closed-outline" message={t('inputs.privacy')} />
       <FormAmountField
@@ -77,7 +75,6 @@ export function EarningsInputsSheet({ currency, onClose }) {
         inputMode="numeric"
         returnKeyType="done"
       />
-      {isDiscarding && <DiscardDialog onConfirm={onClose} onCancel={() => setIsDiscarding(false)} />}
-    </Sheet>
+    </FormSheet>
   );
 }
