@@ -33,3 +33,7 @@ export async function sendUpload(
 export function uploadMedia(account, values) {
   return getBody(sendUpload(account, values));
 }
+
+export async function listOwnMedia(account, kind) {
+  return (await getBody(account.api.get('/me/media').query({ kind, limit: 100 }))).items;
+}

@@ -9,7 +9,7 @@ export function isUpload(formValue) {
   return Boolean(formValue?.file);
 }
 
-/** Sends `upload` while the calling component is mounted. Returns `{ progress, error, retryUpload }`. */
+/** Sends `upload` while the calling component is mounted, and then calls `onUploaded(mediaId)`. */
 export function useUpload(upload, onUploaded) {
   const { mediaService, queryClient } = useServices();
   const [progress, setProgress] = useState(0);
@@ -20,7 +20,7 @@ export function useUpload(upload, onUploaded) {
     // Mutations with one scope run in sequence, so the server appends files in the order they were selected.
     scope: { id: `upload-${upload.kind}` },
   });
-  const handleUploaded = useEffectEvent(() => onUploaded());
+  const handleUploaded = useEffectEvent(() => onUploaded(upload.id));
 
   useEffect(() => {
     const abortController = new AbortController();

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -23,6 +24,7 @@ export function MediaImage({
   const { colors } = useTheme();
   const source = useMediaSource(mediaId, size);
   const isOnline = useIsOnline();
+  const [hasFailed, setHasFailed] = useState(false);
   const accessibilityProps = label
     ? { accessible: true, role: 'img', 'aria-label': label }
     : { 'aria-hidden': true };
@@ -32,7 +34,8 @@ export function MediaImage({
       {mediaId && (
         <Image
           // expo-image does not repeat a failed request, so it is remounted when the connection returns.
-          key={isOnline}
+          key={hasFailed && isOnline}
+          onError={() => setHasFailed(true)}
           source={source}
           recyclingKey={mediaId}
           cachePolicy="memory-disk"
@@ -47,5 +50,6 @@ export function MediaImage({
 }
 
 const styles = StyleSheet.create({
+  // `box-only` leaves drags to the carousel, gallery or sortable grid around the image.
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', pointerEvents: 'box-only' },
 });

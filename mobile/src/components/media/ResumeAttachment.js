@@ -23,9 +23,9 @@ export function ResumeAttachment({ value, onChange, isRequired }) {
     }
   }, [upload, value, attachedId, onChange]);
 
-  function handleUploaded() {
+  function handleUploaded(mediaId) {
     setIsAttached(true);
-    onChange(upload.id);
+    onChange(mediaId);
   }
 
   return (

@@ -14,7 +14,7 @@ export function UploadList({ kind, addLabel, uploads, storedCount, maxCount, onA
         <UploadRow
           key={upload.id}
           upload={upload}
-          onUploaded={() => onUploaded(upload.id)}
+          onUploaded={onUploaded}
           onRemove={() => onRemove(upload.id)}
         />
       ))}

@@ -19,13 +19,7 @@ function AvatarInput({ displayName, value, onChange }) {
   }
 
   if (isUpload(value)) {
-    return (
-      <UploadRow
-        upload={value}
-        onUploaded={() => onChange(value.id)}
-        onRemove={() => onChange(previousMediaId)}
-      />
-    );
+    return <UploadRow upload={value} onUploaded={onChange} onRemove={() => onChange(previousMediaId)} />;
   }
   return (
     <Row gap="md">

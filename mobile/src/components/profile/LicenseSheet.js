@@ -40,11 +40,18 @@ export function LicenseSheet({ license, onSubmit, onRemove, onClose }) {
         control={control}
         name="number"
         label={t('licenses.number')}
+        hint={t('licenses.optional')}
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="done"
       />
-      <FormDateField control={control} name="expiresOn" label={t('licenses.expiresOn')} isOptional />
+      <FormDateField
+        control={control}
+        name="expiresOn"
+        label={t('licenses.expiresOn')}
+        hint={t('licenses.optional')}
+        isOptional
+      />
       {license && <Button variant="danger" label={t('licenses.remove')} onPress={onRemove} />}
     </FormSheet>
   );

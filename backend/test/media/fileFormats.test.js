@@ -1,0 +1,235 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { describe, test } from 'node:test';
+import { BYTES_PER_MEGABYTE } from '@chairwell/common/limits.js';
+import sharp from 'sharp';
+import { createAccount } from '../factories/accountFactory.js';
+import { createImage, createPdf, sendUpload, uploadMedia } from '../factories/mediaFactory.js';
+import { getBody } from '../support/getBody.js';
+import { setUpBackend } from '../support/setUpBackend.js';
+import { countStoredFiles } from '../support/storedFiles.js';
+
+const backend = await setUpBackend();
+const account = await createAccount(backend);
+
+const RED = { r: 220, g: 40, b: 40 };
+const jpeg = await createImage({ background: RED }).jpeg().toBuffer();
+const pdf = await createPdf();
+// RED in Display P3, encoded with ImageMagick, because sharp has no HEVC encoder.
+const heic = await readFile(new URL('fixtures/display-p3.heic', import.meta.url));
+
+async function storeAndDownload(contents, size = 'display') {
+  const item = await uploadMedia(account, { kind: 'chat', contents });
+  return sharp(await getBody(account.api.get(item.path).query({ size })));
+}
+
+async function assertTopLeftColor(image, expectedColor, tolerance = 6) {
+  const [r, g, b] = await image.raw().toBuffer();
+  const differences = [r - expectedColor.r, g - expectedColor.g, b - expectedColor.b].map(Math.abs);
+  assert.ok(Math.max(...differences) <= tolerance, `top left pixel is rgb(${r}, ${g}, ${b})`);
+}
+
+function padToSize(contents, sizeBytes) {
+  return Buffer.concat([contents], sizeBytes);
+}
+
+/** Rewrites the frame header, which avoids encoding a very large image. */
+function setJpegDimensions(contents, sideLength) {
+  const copy = Buffer.from(contents);
+  const frameOffset = copy.indexOf('ffc0', 0, 'hex');
+  copy.writeUInt16BE(sideLength, frameOffset + 5);
+  copy.writeUInt16BE(sideLength, frameOffset + 7);
+  return copy;
+}
+
+function truncateContents(contents) {
+  return contents.subarray(0, contents.length - 30);
+}
+
+describe('images', () => {
+  const encodings = {
+    'an HEIC in Display P3': heic,
+    'a JPEG in Display P3': createImage({ background: RED }).withIccProfile('p3').jpeg().toBuffer(),
+    'a CMYK JPEG': createImage({ background: RED })
+      .withIccProfile('cmyk')
+      .toColourspace('cmyk')
+      .jpeg()
+      .toBuffer(),
+    'a progressive JPEG': createImage({ background: RED }).jpeg({ progressive: true }).toBuffer(),
+    'a 16-bit PNG': createImage({ background: RED }).toColourspace('rgb16').png().toBuffer(),
+  };
+  for (const [description, contents] of Object.entries(encodings)) {
+    test(`${description} is stored as an untagged sRGB image of the same colour`, async () => {
+      const image = await storeAndDownload(await contents);
+
+      const { space, hasProfile } = await image.metadata();
+      assert.deepEqual({ space, hasProfile }, { space: 'srgb', hasProfile: false });
+      await assertTopLeftColor(image, RED);
+    });
+  }
+
+  test('transparent pixels become white', async () => {
+    const contents = await createImage({ channels: 4, background: 'transparent' }).png().toBuffer();
+
+    await assertTopLeftColor(await storeAndDownload(contents), { r: 255, g: 255, b: 255 });
+  });
+
+  // For each EXIF orientation, the corner of the encoded pixels that is displayed at the top left.
+  const corners = [
+    'northwest',
+    'northeast',
+    'southeast',
+    'southwest',
+    'northwest',
+    'southwest',
+    'southeast',
+    'northeast',
+  ];
+  corners.forEach((gravity, index) => {
+    const orientation = index + 1;
+    test(`EXIF orientation ${orientation} is stored upright`, async () => {
+      const contents = await createImage({ width: 192, height: 128, background: 'blue' })
+        .composite([{ input: jpeg, gravity }])
+        .withMetadata({ orientation })
+        .jpeg()
+        .toBuffer();
+
+      const image = await storeAndDownload(contents);
+
+      assert.equal((await image.metadata()).width, orientation <= 4 ? 192 : 128);
+      await assertTopLeftColor(image, RED);
+    });
+  });
+
+  for (const [size, expectedWidth] of Object.entries({ display: 2048, thumbnail: 512 })) {
+    test(`the ${size} size of a large photo is ${expectedWidth} pixels wide`, async () => {
+      const image = await storeAndDownload(
+        await createImage({ width: 3000, height: 1000 }).jpeg().toBuffer(),
+        size,
+      );
+
+      assert.equal((await image.metadata()).width, expectedWidth);
+    });
+
+    test(`the ${size} size has no EXIF or GPS data`, async () => {
+      const exif = { IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '30/1 16/1 2/1' } };
+
+      const image = await storeAndDownload(await createImage().withExif(exif).jpeg().toBuffer(), size);
+
+      assert.equal((await image.metadata()).exif, undefined);
+    });
+  }
+});
+
+describe('accepted files', () => {
+  const acceptedFiles = {
+    'a PDF that only restricts editing': createPdf({
+      ownerPassword: 'secret',
+      permissions: { modifying: false },
+    }),
+    'a PDF of exactly 15 MB': padToSize(pdf, 15 * BYTES_PER_MEGABYTE),
+    'an image of exactly 10 MB': padToSize(jpeg, 10 * BYTES_PER_MEGABYTE),
+  };
+  for (const [description, contents] of Object.entries(acceptedFiles)) {
+    test(`${description} is accepted`, async () => {
+      const response = await sendUpload(account, { kind: 'certification', contents: await contents });
+
+      assert.equal(response.status, 201);
+    });
+  }
+
+  test('the type comes from the bytes, not from the extension or MIME type', async () => {
+    const item = await uploadMedia(account, {
+      kind: 'resume',
+      fileName: 'resume.jpg',
+      contentType: 'image/jpeg',
+    });
+
+    assert.equal(item.mime, 'application/pdf');
+  });
+
+  test('a PDF is served unchanged', async () => {
+    const item = await uploadMedia(account, { kind: 'resume', contents: pdf });
+
+    assert.deepEqual(await getBody(account.api.get(item.path).buffer()), pdf);
+  });
+
+  test('a document keeps a non-ASCII file name', async () => {
+    const item = await uploadMedia(account, { kind: 'resume', fileName: 'Hồ sơ.PDF' });
+
+    assert.equal(item.fileName, 'Hồ sơ.PDF');
+  });
+});
+
+describe('refused files', () => {
+  const noiseImage = sharp({ create: { width: 256, height: 256, channels: 3, noise: { type: 'gaussian' } } });
+  const refusedFiles = [
+    [
+      'an image one byte over 10 MB',
+      'portfolio',
+      padToSize(jpeg, 10 * BYTES_PER_MEGABYTE + 1),
+      413,
+      'image_too_large',
+    ],
+    ['a 20 MB image', 'portfolio', padToSize(jpeg, 20 * BYTES_PER_MEGABYTE), 413, 'file_too_large'],
+    [
+      'a PDF one byte over 15 MB',
+      'resume',
+      padToSize(pdf, 15 * BYTES_PER_MEGABYTE + 1),
+      413,
+      'file_too_large',
+    ],
+    [
+      'an image of 121 megapixels',
+      'portfolio',
+      setJpegDimensions(jpeg, 11_000),
+      413,
+      'image_resolution_too_high',
+    ],
+    ['an empty file', 'portfolio', Buffer.alloc(0), 415, 'file_empty'],
+    [
+      'an SVG',
+      'portfolio',
+      Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'),
+      415,
+      'unsupported_file_type',
+    ],
+    ['a GIF', 'portfolio', createImage().gif().toBuffer(), 415, 'unsupported_file_type'],
+    ['a PDF as a photo', 'portfolio', pdf, 415, 'unsupported_file_type'],
+    ['an image as a resume', 'resume', jpeg, 415, 'unsupported_file_type'],
+    [
+      'a truncated JPEG',
+      'portfolio',
+      noiseImage.clone().jpeg().toBuffer().then(truncateContents),
+      415,
+      'file_damaged',
+    ],
+    [
+      'a truncated PNG',
+      'portfolio',
+      noiseImage.clone().png().toBuffer().then(truncateContents),
+      415,
+      'file_damaged',
+    ],
+    ['a truncated HEIC', 'portfolio', truncateContents(heic), 415, 'file_damaged'],
+    ['a truncated PDF', 'resume', truncateContents(pdf), 415, 'file_damaged'],
+    ['a PDF without pages', 'resume', Buffer.from('%PDF-1.7\n%%EOF\n'), 415, 'file_damaged'],
+    [
+      'a PDF that needs a password',
+      'resume',
+      createPdf({ userPassword: 'secret' }),
+      415,
+      'pdf_password_required',
+    ],
+  ];
+  for (const [description, kind, contents, expectedStatus, expectedCode] of refusedFiles) {
+    test(`${description} is refused with ${expectedCode} and stores nothing`, async () => {
+      const previousFileCount = await countStoredFiles(backend);
+
+      const response = await sendUpload(account, { kind, contents: await contents });
+
+      assert.deepEqual([response.status, response.body.error?.code], [expectedStatus, expectedCode]);
+      assert.equal(await countStoredFiles(backend), previousFileCount);
+    });
+  }
+});
