@@ -1,14 +1,10 @@
-import { DEFAULT_LOCALE, LOCALES } from '@chairwell/common/enums/userEnums.js';
 import { validateInput } from '@chairwell/common/fieldErrors.js';
 import { unsubscribeQuerySchema } from '@chairwell/common/schemas/notificationSchemas.js';
 import { getTranslator } from '../i18n/index.js';
 import { findRecipient } from '../models/digestModel.js';
 import { disableEmailCategories, isSignatureValid } from '../services/unsubscribeService.js';
+import { getBrowserLocale } from '../utils/browserLocale.js';
 import { renderView } from '../views/renderView.js';
-
-function getBrowserLocale(request) {
-  return request.acceptsLanguages(LOCALES) || DEFAULT_LOCALE;
-}
 
 function renderPage(pageName, { locale, categories = [] }) {
   return renderView('emailLinkPage', {

@@ -5,6 +5,11 @@ import { Text } from '../ui/Text';
 
 const EMPTY_CELL = { text: '—', color: 'onSurfaceVariant' };
 
+/** Intl joins an amount and its currency with a no-break space, so a narrow column would split the symbol. */
+function allowLineBreaks(text) {
+  return text.replace(/\s/g, ' ');
+}
+
 /** One row of the comparison. `getCell(column)` returns `{ text, caption?, color? }`, or nothing for a blank. */
 export function ComparisonRow({ label, columns, getCell, variant = 'body' }) {
   function renderCell(column) {
@@ -13,7 +18,7 @@ export function ComparisonRow({ label, columns, getCell, variant = 'body' }) {
     return (
       <Column key={column.listing.id} isFlexible accessible role="group" aria-label={cellLabel}>
         <Text variant={variant} color={color}>
-          {text}
+          {allowLineBreaks(text)}
         </Text>
         {Boolean(caption) && (
           <Text variant="caption" color={color ?? 'onSurfaceVariant'}>
