@@ -35,8 +35,8 @@ export function ApplicantCard({ application, isJobShown }) {
       <ApplicantSummary applicant={applicant} />
       {applicant?.portfolioMediaIds.length > 0 && <PortfolioPreview mediaIds={applicant.portfolioMediaIds} />}
       {isJobShown && <IconCaption icon="briefcase-outline" text={jobText} />}
-      <InterviewNotice application={application} role="owner" />
       <StatusLine application={application} />
+      <InterviewNotice application={application} role="owner" />
     </Card>
   );
 }

@@ -8,7 +8,15 @@ import { DiscardDialog } from './DiscardDialog';
  * A Sheet that submits `form`, a `useValidatedForm` result. It asks before discarding an edit to
  * `guardedFieldName`, or by default to any field.
  */
-export function FormSheet({ title, form, submitLabel, guardedFieldName, onClose, children }) {
+export function FormSheet({
+  title,
+  form,
+  submitLabel,
+  SubmitButton = OnlineButton,
+  guardedFieldName,
+  onClose,
+  children,
+}) {
   const { isDirty, dirtyFields } = useFormState({ control: form.control });
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
   const hasEdits = guardedFieldName ? dirtyFields[guardedFieldName] : isDirty;
@@ -17,7 +25,7 @@ export function FormSheet({ title, form, submitLabel, guardedFieldName, onClose,
       title={title}
       onClose={hasEdits ? () => setIsDiscardDialogOpen(true) : onClose}
       actions={
-        <OnlineButton isLarge label={submitLabel} isPending={form.isSubmitting} onPress={form.submitForm} />
+        <SubmitButton isLarge label={submitLabel} isPending={form.isSubmitting} onPress={form.submitForm} />
       }
     >
       {children}

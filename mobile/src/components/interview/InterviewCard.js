@@ -32,8 +32,8 @@ export function InterviewCard({ application, role }) {
     <Card title={t(`${state}.title`)}>
       {state !== 'past' && <Text color="onSurfaceVariant">{t(`${state}.message`, { context: role })}</Text>}
       <Column gap="xs">
+        {interview.location !== '' && <Text selectable>{interview.location}</Text>}
         <IconCaption icon="time-outline" text={t('minutes', { minutes: interview.durationMinutes })} />
-        {interview.location !== '' && <IconCaption icon="location-outline" text={interview.location} />}
       </Column>
       {role === 'pro' && state === 'proposed' ? (
         <InterviewTimePicker key={interview.id} application={application} />
