@@ -38,6 +38,12 @@ export function isExpiryDateAllowed(expiresOn, timeZone) {
   return dayCount >= MIN_EXPIRY_DAYS && dayCount <= MAX_EXPIRY_DAYS;
 }
 
+/** Returns the date one default period after `expiresOn`, or the latest allowed date if that is earlier. */
+export function suggestExtensionDate(expiresOn, timeZone) {
+  const dayCount = countDaysUntil(expiresOn, timeZone) + DEFAULT_EXPIRY_DAYS;
+  return getDateAfterDays(Math.min(dayCount, MAX_EXPIRY_DAYS), timeZone);
+}
+
 /** Returns `storedExpiresOn` if there is one and it is still allowed, and otherwise the default date. */
 export function suggestExpiryDate(storedExpiresOn, timeZone) {
   return storedExpiresOn && isExpiryDateAllowed(storedExpiresOn, timeZone)

@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
 import { mock, test } from 'node:test';
-import { getDateAfterDays, isExpiryDateAllowed, suggestExpiryDate } from '../listingExpiry.js';
+import {
+  getDateAfterDays,
+  isExpiryDateAllowed,
+  suggestExpiryDate,
+  suggestExtensionDate,
+} from '../listingExpiry.js';
 
 // At this instant it is March 1 in Chicago, and March 2 in UTC and Auckland.
 mock.timers.enable({ apis: ['Date'], now: new Date('2027-03-02T03:00:00Z') });
@@ -32,5 +37,14 @@ for (const [storedExpiresOn, expectedDate] of [
 ]) {
   test(`suggestExpiryDate returns ${expectedDate} for the stored date ${storedExpiresOn}`, () => {
     assert.equal(suggestExpiryDate(storedExpiresOn, 'America/Chicago'), expectedDate);
+  });
+}
+
+for (const [expiresOn, expectedDate] of [
+  ['2027-03-04', '2027-04-03'],
+  ['2027-05-20', '2027-05-30'],
+]) {
+  test(`suggestExtensionDate returns ${expectedDate} for ${expiresOn}`, () => {
+    assert.equal(suggestExtensionDate(expiresOn, 'America/Chicago'), expectedDate);
   });
 }

@@ -1,8 +1,8 @@
 import path from 'node:path';
-import { DEFAULT_LOCALE, LOCALES } from '@chairwell/common/enums/userEnums.js';
 import { idSchema } from '@chairwell/common/schemas/baseSchemas.js';
 import { findPublishedListing } from '../models/shareModel.js';
 import { openMediaFile } from '../services/mediaReadService.js';
+import { getBrowserLocale } from '../utils/browserLocale.js';
 import { sendMediaFile } from '../utils/sendMediaFile.js';
 import { renderSharePage, renderUnavailablePage } from '../views/sharePage.js';
 
@@ -10,7 +10,7 @@ const ASSETS_DIRECTORY = path.join(import.meta.dirname, '../assets');
 
 /** Sets `locale` and `listing` in `response.locals`, or responds if the listing is not public. */
 export async function requirePublicListing(request, response, next) {
-  const locale = request.acceptsLanguages(...LOCALES) || DEFAULT_LOCALE;
+  const locale = getBrowserLocale(request);
   const { data: listingId } = idSchema.safeParse(request.params.id);
   const listing = listingId && (await findPublishedListing(request.app.locals.pool, listingId));
   if (!listing) {

@@ -15,9 +15,9 @@ function isIntlTimeZone(timeZone) {
 /** Returns `{ countryCode, timeZone, currency }`. The nearest gazetteer entry supplies what `values` lacks. */
 export async function resolveBusinessRegion(dependencies, values) {
   const hasRegion = values.countryCode && values.timeZone;
-  const nearestPlace = hasRegion ? null : await reverseGeocode(dependencies, values);
-  const countryCode = values.countryCode ?? nearestPlace?.countryCode;
-  const timeZone = values.timeZone ?? nearestPlace?.timeZone;
+  const nearestLocation = hasRegion ? null : await reverseGeocode(dependencies, values);
+  const countryCode = values.countryCode ?? nearestLocation?.countryCode;
+  const timeZone = values.timeZone ?? nearestLocation?.timeZone;
 
   const currency = countryToCurrency[countryCode];
   if (!currency) {

@@ -4,36 +4,39 @@ import { buildShareUrl } from '../utils/shareUrl.js';
 import { serializeJobPosting } from './jobPosting.js';
 import { renderView } from './renderView.js';
 
-function formatPay(listing, locale) {
-  const payFormatters = createPayFormatters({
-    t: getTranslator(locale, 'trade'),
-    formatNumber: (value) => value.toLocaleString(`${locale}-${listing.countryCode}`),
+const ENUM_FIELD_NAMES = ['spaceType', 'employmentType', 'experienceLevel', 'workerClassification'];
+
+function createNumberFormatters(languageTag) {
+  return {
+    formatNumber: (value) => value.toLocaleString(languageTag),
     formatMoney: (amount, currency) =>
-      amount.toLocaleString(`${locale}-${listing.countryCode}`, {
+      amount.toLocaleString(languageTag, {
         style: 'currency',
         currency,
         trailingZeroDisplay: 'stripIfInteger',
       }),
-  });
-  return payFormatters.formatPay(listing);
+  };
 }
 
-function listFacts(t, listing) {
-  const enumNames = ['spaceType', 'employmentType', 'experienceLevel', 'workerClassification'];
+function listFacts(listing, { t, formatMoney, formatNumber }) {
+  const { profession, guaranteedWeeklyPay, productChargePercent, availableFrom, availableUntil } = listing;
   return [
-    listing.customProfessionLabel ?? (listing.profession && t(`trade:profession.${listing.profession}`)),
-    ...enumNames.map((enumName) => listing[enumName] && t(`trade:${enumName}.${listing[enumName]}`)),
-    ...['availableFrom', 'availableUntil'].map(
-      (fieldName) => listing[fieldName] && t(fieldName, { date: new Date(listing[fieldName]) }),
-    ),
+    listing.customProfessionLabel ?? (profession && t(`trade:profession.${profession}`)),
+    ...ENUM_FIELD_NAMES.map((name) => listing[name] && t(`trade:${name}.${listing[name]}`)),
+    guaranteedWeeklyPay && t('weeklyMinimum', { amount: formatMoney(guaranteedWeeklyPay, listing.currency) }),
+    productChargePercent && t('productCharge', { percent: formatNumber(productChargePercent) }),
+    availableFrom && t('availableFrom', { date: new Date(availableFrom) }),
+    availableUntil && t('availableUntil', { date: new Date(availableUntil) }),
   ].filter(Boolean);
 }
 
 export function renderSharePage(config, listing, locale) {
   const t = getTranslator(locale, 'share');
   const url = buildShareUrl(config, listing.id);
-  const pay = hasStatedPay(listing) ? formatPay(listing, locale) : null;
-  const facts = listFacts(t, listing);
+  const formatters = createNumberFormatters(`${locale}-${listing.countryCode}`);
+  const { formatPay } = createPayFormatters({ t: getTranslator(locale, 'trade'), ...formatters });
+  const pay = hasStatedPay(listing) ? formatPay(listing) : null;
+  const facts = listFacts(listing, { t, ...formatters });
   const summary = [pay, ...facts, listing.addressLabel].filter(Boolean).join(' · ');
   return renderView('sharePage', {
     t,

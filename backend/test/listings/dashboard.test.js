@@ -13,16 +13,21 @@ function listOwnListings(owner, query = {}) {
   return getBody(owner.api.get('/me/listings').query(query));
 }
 
-/** The job has a new applicant, a viewed applicant and a blocked applicant. */
+async function createApplicant(listing) {
+  const professional = await createProfessional(backend);
+  await createApplication(professional, listing);
+  return professional;
+}
+
+/** The job has a new applicant, a viewed applicant, and one with a block in each direction. */
 async function createJobWithApplicants() {
   const owner = await createOwner(backend);
   const listing = await createJobListing(owner);
-  await createApplication(await createProfessional(backend), listing);
+  await createApplicant(listing);
   const viewedApplication = await createApplication(await createProfessional(backend), listing);
   await getBody(owner.api.post(`/applications/${viewedApplication.id}/view`));
-  const blockedApplicant = await createProfessional(backend);
-  await createApplication(blockedApplicant, listing);
-  await createBlock(owner, blockedApplicant);
+  await createBlock(owner, await createApplicant(listing));
+  await createBlock(await createApplicant(listing), owner);
   return { owner, listing };
 }
 
@@ -66,7 +71,7 @@ for (const path of [
   });
 }
 
-test('the applicant counts omit a blocked professional', async () => {
+test('the applicant counts omit professionals across a block', async () => {
   const { owner } = await createJobWithApplicants();
 
   const [{ applicantCount, newApplicantCount }] = (await listOwnListings(owner)).items;

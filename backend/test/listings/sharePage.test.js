@@ -76,6 +76,12 @@ describe('content', () => {
     assert.deepEqual(await getBody(getPhoto(listing)), await getBody(owner.api.get(`/media/${photo.id}`)));
   });
 
+  test('the page states the weekly minimum and the product charge', async () => {
+    const listing = await createJobListing(owner, { guaranteedWeeklyPay: 600, productChargePercent: 7.5 });
+
+    assert.match((await getPage(listing)).text, /\$600 a week guaranteed · 7\.5% product charge/);
+  });
+
   for (const [language, expectedText] of [
     ['en-GB', 'Until Mar 1, 2099'],
     ['es-MX', 'Hasta el 1 mar 2099'],

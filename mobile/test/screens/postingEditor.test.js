@@ -4,6 +4,7 @@ import { backend, factories, setUpBackend } from '../support/backend';
 import { setNetworkConnected } from '../support/fakeNetInfo';
 import { fillField, findHeading, pickDate, pressButton, selectOption } from '../support/interactions';
 import { chooseLocation } from '../support/location';
+import { mockPhotoSelection } from '../support/pickers';
 import { renderApp } from '../support/renderApp';
 
 setUpBackend({ hasGazetteer: true });
@@ -43,6 +44,20 @@ describe('business form', () => {
         timeZone: 'America/Chicago',
       },
     ]);
+  });
+
+  test('an added photo is saved with the business', async () => {
+    const owner = await factories.createOwner(backend);
+    await mockPhotoSelection();
+    await renderApp({ account: owner, path: `/businesses/${owner.business.id}/edit` });
+
+    await pressButton('Add photos');
+    await pressButton('Choose from your photos');
+    await screen.findByRole('button', { name: /^Photo 1 of 1/ });
+    await pressButton('Save');
+
+    await screen.findByText('Business saved');
+    expect((await owner.api.get(`/businesses/${owner.business.id}`)).body.photoMediaIds).toHaveLength(1);
   });
 
   test('the Business tab shows an edit', async () => {

@@ -1,4 +1,4 @@
-import { suggestExpiryDate } from '@chairwell/common/listingExpiry.js';
+import { suggestExpiryDate, suggestExtensionDate } from '@chairwell/common/listingExpiry.js';
 import { LISTING_ACTIONS } from '@chairwell/common/listingStatus.js';
 import { listingStatusSchema } from '@chairwell/common/schemas/listingSchemas.js';
 import { useTranslation } from 'react-i18next';
@@ -14,9 +14,10 @@ export function ExpirySheet({ listing, actionName, onClose }) {
   const { t } = useTranslation('posting');
   const { showSuccess } = useToast();
   const statusChange = useListingStatusChange(listing.id);
+  const suggestDate = actionName === 'extend' ? suggestExtensionDate : suggestExpiryDate;
   const { control, submitForm, isSubmitting } = useValidatedForm({
     schema: listingStatusSchema,
-    defaultValues: { expiresOn: suggestExpiryDate(listing.expiresOn, listing.timeZone) },
+    defaultValues: { expiresOn: suggestDate(listing.expiresOn, listing.timeZone) },
     buildInput: (values) => ({ ...values, status: LISTING_ACTIONS[actionName].toStatus ?? listing.status }),
     onSubmit: async (change) => {
       await statusChange.mutateAsync(change);
