@@ -14,17 +14,13 @@ function convertToCamelCase(columnName) {
   return columnName.replace(/_([a-z])/g, (match, letter) => letter.toUpperCase());
 }
 
-function sendStatement(database, { text, values }, { isPrepared = true } = {}) {
-  const name = isPrepared ? getStatementName(text) : undefined;
-  return database.query({ name, text, values, rowMode: 'array' });
+function sendStatement(database, { text, values }) {
+  return database.query({ name: getStatementName(text), text, values, rowMode: 'array' });
 }
 
-/**
- * Runs an `sql` tagged `statement` on a pool or a transaction, and returns its rows with camelCase keys. Pass
- * `{ isPrepared: false }` when the best plan depends on the values.
- */
-export async function queryRows(database, statement, options) {
-  const { fields, rows } = await sendStatement(database, statement, options);
+/** Runs an `sql` tagged `statement` on a pool or a transaction, and returns its rows with camelCase keys. */
+export async function queryRows(database, statement) {
+  const { fields, rows } = await sendStatement(database, statement);
   const keys = fields.map((field) => convertToCamelCase(field.name));
   return rows.map((values) => {
     const row = {};
