@@ -1,4 +1,5 @@
 export const EARTH_RADIUS_KM = 6371.0088;
+export const KM_PER_LATITUDE_DEGREE = (Math.PI * EARTH_RADIUS_KM) / 180;
 
 /** The search radii that the app offers, in the user's distance unit. */
 export const RADIUS_OPTIONS = [5, 10, 25, 50];

@@ -22,13 +22,10 @@ import {
 
 const MAX_POSTED_WITHIN_DAYS = 365;
 
-/** Any text is a valid query, so it is truncated and stripped of control characters instead of rejected. */
-function sanitizeQuery(query) {
-  return query
-    .slice(0, MAX_QUERY_LENGTH)
-    .replace(/[\p{Cc}\p{Cs}]/gu, ' ')
-    .normalize()
-    .trim();
+/** Any text is a valid query: it is truncated, stripped of control characters, and ignored if it has no word. */
+export function sanitizeQuery(text) {
+  const query = text.slice(0, MAX_QUERY_LENGTH).replace(/[\p{Cc}\p{Cs}]/gu, ' ');
+  return /[\p{L}\p{N}]/u.test(query) ? query.normalize().trim() : '';
 }
 
 const amountSchema = buildQueryNumberSchema(z.number().min(0));

@@ -1,10 +1,10 @@
+import { createPayFormatters } from '@chairwell/common/payFormatters.js';
 import { useTranslation } from 'react-i18next';
-import { createPayFormatters } from '../utils/payFormatters';
 import { useFormatters } from './useFormatters';
 
 /** Returns `formatPay(listing)`, and `formatShortPay(listing)` for map pins. */
 export function usePayText() {
-  const { t } = useTranslation('listing');
+  const { t } = useTranslation('trade');
   const { formatMoney, formatNumber } = useFormatters();
   return createPayFormatters({ t, formatMoney, formatNumber });
 }

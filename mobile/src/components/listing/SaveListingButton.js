@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { useSavedListingToggle } from '../../hooks/useSavedListings';
+import { IconButton } from '../ui/IconButton';
+
+export function SaveListingButton({ listing, ...iconButtonProps }) {
+  const { t } = useTranslation('saved');
+  const { isSaved, toggleSaved } = useSavedListingToggle(listing.id);
+  return (
+    <IconButton
+      icon={isSaved ? 'heart' : 'heart-outline'}
+      color={isSaved ? 'accent' : 'onSurfaceVariant'}
+      label={t(isSaved ? 'listings.remove' : 'listings.add', { title: listing.title })}
+      onPress={toggleSaved}
+      {...iconButtonProps}
+    />
+  );
+}

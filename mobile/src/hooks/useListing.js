@@ -1,0 +1,5 @@
+import { useApiQuery } from './useApi';
+
+export function useListing(listingId, queryOptions) {
+  return useApiQuery('listings', `/listings/${listingId}`, queryOptions);
+}
