@@ -1,4 +1,4 @@
-import { DEFAULT_LOCALE, LOCALES } from '@chairwell/common/enums/userEnums.js';
+import { LOCALES } from '@chairwell/common/enums/userEnums.js';
 import { DELETION_KEYWORD, deletionByCodeSchema } from '@chairwell/common/schemas/accountSchemas.js';
 import { codeRequestSchema } from '@chairwell/common/schemas/authSchemas.js';
 import * as z from 'zod';
@@ -7,6 +7,7 @@ import { getClientAddress } from '../middleware/rateLimitMiddleware.js';
 import { deleteAccountByCode } from '../services/accountDeletionService.js';
 import { sendSignInCode } from '../services/signInCodeService.js';
 import { ApiError } from '../utils/apiError.js';
+import { getBrowserLocale } from '../utils/browserLocale.js';
 import { parseInput } from '../utils/parseInput.js';
 import { renderView } from '../views/renderView.js';
 
@@ -16,7 +17,7 @@ const postedFormSchema = z.record(z.string(), z.string()).catch({});
 
 function getPageLocale(request) {
   const { locale } = request.query;
-  return LOCALES.includes(locale) ? locale : request.acceptsLanguages(...LOCALES) || DEFAULT_LOCALE;
+  return LOCALES.includes(locale) ? locale : getBrowserLocale(request);
 }
 
 function renderPage(request, viewName, values) {

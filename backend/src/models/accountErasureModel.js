@@ -22,6 +22,9 @@ function buildPersonalDataStatements(userId) {
 function buildBusinessDataStatements(ownerId) {
   return [
     sql`
+      UPDATE calendar_invitations SET location = ''
+      WHERE listing_id IN (SELECT id FROM listings WHERE owner_id = ${ownerId})`,
+    sql`
       DELETE FROM listings
       WHERE owner_id = ${ownerId}
         AND NOT EXISTS (SELECT FROM applications WHERE listing_id = listings.id)

@@ -23,7 +23,9 @@ function buildActionEmail({ publicUrl, supportEmail }, { action, email, locale, 
     locale,
     subject: t(`${action}.subject`),
     sections: [
-      { text: t(`${action}.body`, { listingTitle: listingTitle ?? t('removedListing'), supportEmail }) },
+      {
+        text: t(`${action}.body`, { listingTitle: listingTitle ?? t('inbox:removedListing'), supportEmail }),
+      },
       { text: t('rulesLink'), url: `${publicUrl}/terms?locale=${locale}` },
     ],
   };
