@@ -1,23 +1,19 @@
 import { REPORT_REASONS } from '@chairwell/common/enums/moderationEnums.js';
 import { MAX_REPORT_TEXT_LENGTH, reportSchema } from '@chairwell/common/schemas/reportSchemas.js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReportSubmission } from '../../hooks/useModeration';
 import { useToast } from '../../hooks/useToast';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
-import { DiscardDialog } from '../form/DiscardDialog';
 import { FormChipGroup } from '../form/FormChipGroup';
+import { FormSheet } from '../form/FormSheet';
 import { FormTextField } from '../form/FormTextField';
-import { OnlineButton } from '../ui/OnlineButton';
-import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
 export function ReportSheet({ targetType, targetId, onClose }) {
   const { t } = useTranslation('moderation');
   const { showSuccess } = useToast();
   const reportSubmission = useReportSubmission();
-  const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
-  const { control, getValues, submitForm, isSubmitting } = useValidatedForm({
+  const form = useValidatedForm({
     schema: reportSchema,
     defaultValues: { reason: null, details: '' },
     buildInput: (values) => ({ ...values, targetType, targetId }),
@@ -29,28 +25,27 @@ export function ReportSheet({ targetType, targetId, onClose }) {
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t(`report.title.${targetType}`)}
-      onClose={() => (getValues('details') ? setIsDiscardDialogOpen(true) : onClose())}
-      actions={<OnlineButton label={t('report.submit')} isPending={isSubmitting} onPress={submitForm} />}
+      form={form}
+      submitLabel={t('report.submit')}
+      guardedFieldName="details"
+      onClose={onClose}
     >
       <Text color="onSurfaceVariant">{t('report.explanation')}</Text>
       <FormChipGroup
-        control={control}
+        control={form.control}
         name="reason"
         label={t('report.reason')}
         options={REPORT_REASONS.map((value) => ({ value, label: t(`reasons.${value}`) }))}
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="details"
         label={t('report.details')}
         characterLimit={MAX_REPORT_TEXT_LENGTH}
         multiline
       />
-      {isDiscardDialogOpen && (
-        <DiscardDialog onConfirm={onClose} onCancel={() => setIsDiscardDialogOpen(false)} />
-      )}
-    </Sheet>
+    </FormSheet>
   );
 }

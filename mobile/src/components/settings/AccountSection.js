@@ -17,7 +17,7 @@ export function AccountSection() {
   const dataExport = useDataExport();
   const [requestedRole, setRequestedRole] = useState(null);
   const otherRole = user.role === 'pro' ? 'owner' : 'pro';
-  const offlineHint = isOnline ? null : t('connectionRequired');
+  const offlineHint = isOnline ? null : t('common:offline.actionUnavailable');
 
   return (
     <>
@@ -25,8 +25,7 @@ export function AccountSection() {
         <MenuRow
           icon="swap-horizontal-outline"
           label={t('role.title')}
-          description={offlineHint}
-          value={t(`common:roles.${user.role}`)}
+          description={offlineHint ?? t('role.current', { role: t(`common:roles.${user.role}`) })}
           disabled={!isOnline}
           onPress={() => setRequestedRole(otherRole)}
         />

@@ -6,14 +6,14 @@ import { Text } from './Text';
 
 /** A Button for an action that needs the server. Offline, it is disabled and says why. */
 export function OnlineButton({ disabled, style, ...buttonProps }) {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
     <Column gap="xs" style={style}>
       <Button disabled={disabled || !isOnline} {...buttonProps} />
       {!isOnline && (
         <Text variant="caption" color="onSurfaceVariant" align="center">
-          {t('connectionRequired')}
+          {t('offline.actionUnavailable')}
         </Text>
       )}
     </Column>

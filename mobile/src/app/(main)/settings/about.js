@@ -1,18 +1,15 @@
 import Constants from 'expo-constants';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SettingsSection } from '../../../components/settings/SettingsSection';
+import { SupportContactCard } from '../../../components/settings/SupportContactCard';
 import { Header } from '../../../components/ui/Header';
 import { Column } from '../../../components/ui/Layout';
-import { MenuCard } from '../../../components/ui/MenuCard';
 import { MenuRow } from '../../../components/ui/MenuRow';
-import { QueryView } from '../../../components/ui/QueryView';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Text } from '../../../components/ui/Text';
-import { useSupportContact } from '../../../hooks/useAccount';
-import { useToast } from '../../../hooks/useToast';
 import { radius, spacing } from '../../../theme';
 
 const APP_ICON = require('../../../../assets/icon.png');
@@ -20,52 +17,31 @@ const CREDIT_ICONS = { places: 'location-outline', map: 'map-outline', design: '
 
 export default function AboutScreen() {
   const { t } = useTranslation('settings');
-  const { showError } = useToast();
-  const contactQuery = useSupportContact();
-
-  function composeEmail(address) {
-    Linking.openURL(`mailto:${address}`).catch(() =>
-      showError({ code: 'no_mail_app', details: { address } }),
-    );
-  }
-
   return (
     <Screen header={<Header title={t('about.title')} />}>
-      <QueryView query={contactQuery}>
-        {({ supportEmail }) => (
-          <ScrollContent>
-            <Column gap="xs" style={styles.identity}>
-              <Image source={APP_ICON} accessibilityLabel={t('common:appName')} style={styles.appIcon} />
-              <Text variant="display">{t('common:appName')}</Text>
-              <Text color="onSurfaceVariant" align="center">
-                {t('about.summary')}
-              </Text>
-              <Text variant="caption" color="onSurfaceVariant">
-                {t('about.version', { version: Constants.expoConfig?.version })}
-              </Text>
-            </Column>
-            <MenuCard>
-              <MenuRow
-                icon="mail-outline"
-                tone="accent"
-                label={t('about.contact')}
-                description={supportEmail}
-                onPress={() => composeEmail(supportEmail)}
-              />
-            </MenuCard>
-            <SettingsSection title={t('about.credits')}>
-              {Object.entries(CREDIT_ICONS).map(([credit, icon]) => (
-                <MenuRow
-                  key={credit}
-                  icon={icon}
-                  label={t(`about.${credit}.title`)}
-                  description={t(`about.${credit}.sources`)}
-                />
-              ))}
-            </SettingsSection>
-          </ScrollContent>
-        )}
-      </QueryView>
+      <ScrollContent>
+        <Column gap="xs" style={styles.identity}>
+          <Image source={APP_ICON} accessibilityLabel={t('common:appName')} style={styles.appIcon} />
+          <Text variant="display">{t('common:appName')}</Text>
+          <Text color="onSurfaceVariant" align="center">
+            {t('about.summary')}
+          </Text>
+          <Text variant="caption" color="onSurfaceVariant">
+            {t('about.version', { version: Constants.expoConfig?.version })}
+          </Text>
+        </Column>
+        <SupportContactCard />
+        <SettingsSection title={t('about.credits')}>
+          {Object.entries(CREDIT_ICONS).map(([credit, icon]) => (
+            <MenuRow
+              key={credit}
+              icon={icon}
+              label={t(`about.${credit}.title`)}
+              description={t(`about.${credit}.sources`)}
+            />
+          ))}
+        </SettingsSection>
+      </ScrollContent>
     </Screen>
   );
 }
