@@ -5,6 +5,8 @@ import { getLabelFont } from './mapLabels.js';
 const PIXELS_PER_UNIT = TILE_SIZE_PIXELS / TILE_EXTENT;
 const LABEL_HALO_WIDTH = 4;
 const DOT_RADIUS = 4;
+// A name is below its dot, so that an address pin on the dot does not cover it.
+const TEXT_OFFSET_EM = 0.65;
 
 // In drawing order. `color` is a key of a tile theme, and a layer without `lineWidth` is filled.
 const LAYERS = [
@@ -42,7 +44,7 @@ function drawLabel(context, { label, x, y }, colors) {
     strokeStyle: colors.land,
     lineWidth: LABEL_HALO_WIDTH,
   });
-  const textY = label.hasDot ? y - DOT_RADIUS - label.style.fontSize * 0.6 : y;
+  const textY = label.hasDot ? y + DOT_RADIUS + label.style.fontSize * TEXT_OFFSET_EM : y;
   context.strokeText(label.text, x, textY);
   context.fillText(label.text, x, textY);
   if (label.hasDot) {

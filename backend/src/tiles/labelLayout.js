@@ -3,7 +3,7 @@ import KDBush from 'kdbush';
 
 // All lengths are in pixels. A box is `{ x, y, halfWidth, halfHeight }`, and includes the label's margins.
 const HORIZONTAL_MARGIN = 14;
-// The vertical margin also holds the text of a label that is drawn above its dot.
+// The vertical margin also holds the text of a label that is drawn below its dot.
 const VERTICAL_MARGIN = 28;
 const MAX_HALF_WIDTH = 240;
 const MAX_HALF_HEIGHT = 48;

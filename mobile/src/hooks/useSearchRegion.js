@@ -1,10 +1,9 @@
-import { computeDistanceKm } from '@chairwell/common/distance.js';
 import { useEffect, useRef, useState } from 'react';
-import { buildRegion } from '../utils/mapGeometry';
+import { buildRegion, wrapLongitude } from '../utils/mapGeometry';
 
 const MARGIN_FACTOR = 1.08;
-// The fraction of the radius by which the map's centre must move to count as another area.
-const MIN_PAN_RATIO = 0.25;
+// The fraction of the visible region by which the map's centre must move to count as another area.
+const MIN_PAN_RATIO = 0.12;
 
 /** Tracks the visible `region` of the map at `mapRef`, and moves it when the search circle changes. */
 export function useSearchRegion({ lat, lng, radiusKm }) {
@@ -20,6 +19,9 @@ export function useSearchRegion({ lat, lng, radiusKm }) {
     hasMountedRef.current = true;
   }, [lat, lng, radiusKm]);
 
-  const hasPanned = computeDistanceKm(searchRegion, region) > radiusKm * MIN_PAN_RATIO;
-  return { mapRef, searchRegion, region, setRegion, hasPanned };
+  const panRatio = Math.hypot(
+    (region.lat - lat) / region.latSpan,
+    wrapLongitude(region.lng - lng) / region.lngSpan,
+  );
+  return { mapRef, searchRegion, region, setRegion, hasPanned: panRatio > MIN_PAN_RATIO };
 }

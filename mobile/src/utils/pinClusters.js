@@ -6,8 +6,6 @@ import { getRegionBounds, getRegionZoom, scaleRegion } from './mapGeometry';
 const CLUSTER_RADIUS_POINTS = 60;
 // Groups beyond the edges are included, so that they are already there during a pan.
 const OVERSCAN_FACTOR = 3;
-// A map rounds the region that it is given, so the zoom goes slightly past the one that splits a cluster.
-const ZOOM_MARGIN = 0.2;
 
 export function buildPinIndex(pins) {
   const index = new Supercluster({
@@ -30,15 +28,16 @@ export function buildPinIndex(pins) {
  */
 export function findPinGroups(pinIndex, region, mapWidth) {
   const zoom = getRegionZoom(region, mapWidth);
+  const clusterZoom = Math.min(Math.round(zoom), MAX_TILE_ZOOM);
   const bounds = getRegionBounds(scaleRegion(region, OVERSCAN_FACTOR));
-  return pinIndex.getClusters(bounds, Math.min(zoom, MAX_TILE_ZOOM)).map(({ id, geometry, properties }) => {
+  return pinIndex.getClusters(bounds, clusterZoom).map(({ id, geometry, properties }) => {
     const [lng, lat] = geometry.coordinates;
     if (!properties.cluster) {
       return { lat, lng, pins: [properties.pin], expandedRegion: null };
     }
     const pins = pinIndex.getLeaves(id, Infinity).map((leaf) => leaf.properties.pin);
     const expansionZoom = pinIndex.getClusterExpansionZoom(id);
-    const expandedRegion = scaleRegion({ ...region, lat, lng }, 2 ** (zoom - expansionZoom - ZOOM_MARGIN));
+    const expandedRegion = scaleRegion({ ...region, lat, lng }, 2 ** (zoom - expansionZoom));
     return { lat, lng, pins, expandedRegion: expansionZoom <= MAX_TILE_ZOOM ? expandedRegion : null };
   });
 }

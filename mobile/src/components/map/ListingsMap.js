@@ -16,7 +16,7 @@ import { PinGroupMarker } from './PinGroupMarker';
 import { PinsStatus } from './PinsStatus';
 import { SelectedPinsPanel } from './SelectedPinsPanel';
 
-const CIRCLE_FILL_ALPHA = '12';
+const CIRCLE_FILL_ALPHA = '0D';
 
 /** Shows the results of `searchParams`, the query of GET /listings, on a map as wide as the window. */
 export function ListingsMap({ searchParams, onSearchArea }) {
@@ -29,6 +29,7 @@ export function ListingsMap({ searchParams, onSearchArea }) {
   const [selectedIds, setSelectedIds] = useState([]);
 
   const pins = pinsQuery.data?.items ?? [];
+  const pinIndex = buildPinIndex(pins);
   const selectedPins = pins.filter((pin) => selectedIds.includes(pin.id));
 
   function handleGroupPress(group) {
@@ -43,7 +44,7 @@ export function ListingsMap({ searchParams, onSearchArea }) {
     onSearchArea({ lat: region.lat, lng: wrapLongitude(region.lng) });
   }
 
-  const pinMarkers = findPinGroups(buildPinIndex(pins), region, width).map((group) => ({
+  const pinMarkers = findPinGroups(pinIndex, region, width).map((group) => ({
     key: `${group.pins[0].id}:${group.pins.length}`,
     lat: group.lat,
     lng: group.lng,
@@ -61,8 +62,8 @@ export function ListingsMap({ searchParams, onSearchArea }) {
         lat,
         lng,
         radiusKm,
-        fillColor: colors.primary + CIRCLE_FILL_ALPHA,
-        strokeColor: colors.primary,
+        fillColor: colors.info + CIRCLE_FILL_ALPHA,
+        strokeColor: colors.info,
         strokeWidth: 1.5,
       }}
       markers={[{ key: 'origin', lat, lng, content: <OriginMarker /> }, ...pinMarkers]}

@@ -1,0 +1,239 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { computeDistanceKm } from '@chairwell/common/distance.js';
+import { importGazetteer } from '../../src/gazetteer/importGazetteer.js';
+import { AUSTIN_COORDINATES, createAccount } from '../factories/accountFactory.js';
+import { GAZETTEER_TEMPLATE } from '../support/gazetteerTemplate.js';
+import { getBody } from '../support/getBody.js';
+import { setUpBackend } from '../support/setUpBackend.js';
+
+const BOSTON_COORDINATES = { lat: 42.3601, lng: -71.0589 };
+
+const backend = await setUpBackend({ template: GAZETTEER_TEMPLATE });
+const account = await createAccount(backend);
+
+async function findLocations(body) {
+  const { items } = await getBody(account.api.post('/geocode').send(body));
+  return items;
+}
+
+/** Defines a test for each `[query, expectedValue]` row, on the first result's `fieldName`. */
+function testFirstResults(fieldName, rows) {
+  for (const [query, expectedValue] of rows) {
+    test(`"${query}" has ${fieldName} "${expectedValue}"`, async () => {
+      const [location] = await findLocations({ query });
+
+      assert.equal(location?.[fieldName], expectedValue);
+    });
+  }
+}
+
+describe('city names', () => {
+  testFirstResults('label', [
+    ['Austin, TX', 'Austin, TX'],
+    ['austin texas', 'Austin, TX'],
+    ['Austin, MN, USA', 'Austin, MN'],
+    ['St. Louis', 'St. Louis, MO'],
+    ['Saint Louis, MO', 'St. Louis, MO'],
+    ['Ft Worth', 'Fort Worth, TX'],
+    ['Billings MT', 'Billings, MT'],
+    ['NYC', 'New York City, NY'],
+    ['New York', 'New York City, NY'],
+    ['LA', 'Los Angeles, CA'],
+    ['Washington, D.C.', 'Washington, DC'],
+    ['Richmond, CA', 'Richmond, CA'],
+    ['Toronto, CA', 'Toronto, ON'],
+    ['Montreal', 'Montréal, QC'],
+    ['Montréal', 'Montréal, QC'],
+    ['Ciudad de México', 'Mexico City, Mexico'],
+    ['Sài Gòn', 'Ho Chi Minh City, Vietnam'],
+    ['London', 'London, England'],
+    ['London, Ontario, Canada', 'London, ON'],
+    ['Nevada, MO', 'Nevada, MO'],
+    ['Paris, Texas', 'Paris, TX'],
+    ['Charleston West Virginia', 'Charleston, WV'],
+    ['Singapore', 'Singapore, Singapore'],
+  ]);
+});
+
+describe('misspellings', () => {
+  testFirstResults('label', [
+    ['Huston TX', 'Houston, TX'],
+    ['Bufalo, New York', 'Buffalo, NY'],
+    ['Albequerque', 'Albuquerque, NM'],
+  ]);
+});
+
+describe('type-ahead', () => {
+  testFirstResults('label', [
+    ['Aus', 'Austin, TX'],
+    ['San Di', 'San Diego, CA'],
+    ['Austin, T', 'Austin, TX'],
+    ['portland mai', 'Portland, ME'],
+    ['Austin, TX 787', 'Austin, TX'],
+    ['1100 S Lamar Blvd, Aus', 'Austin, TX'],
+  ]);
+});
+
+describe('postal codes', () => {
+  testFirstResults('label', [
+    ['78704', 'Austin, TX 78704'],
+    ['78704-1234', 'Austin, TX 78704'],
+    ['TX 78704', 'Austin, TX 78704'],
+    ['02134', 'Allston, MA 02134'],
+    ['20500', 'Washington, DC 20500'],
+    ['00901', 'San Juan, PR 00901'],
+    ['m5v 2t6', 'Toronto, ON M5V'],
+    ['M5V2T6', 'Toronto, ON M5V'],
+    ['1100 S Lamar Blvd, Austin, TX 78704', 'Austin, TX 78704'],
+    ['1100 S Lamar Blvd, Austin, TX 78704, USA', 'Austin, TX 78704'],
+    ['1100 S Lamar Blvd 78704', 'Austin, TX 78704'],
+    ['1100 S Lamar Blvd Suite 200, 78704', 'Austin, TX 78704'],
+    ['290 Bremner Blvd, Toronto, ON M5V 3L9', 'Toronto, ON M5V'],
+  ]);
+});
+
+describe('numbers that are not ZIP codes', () => {
+  testFirstResults('label', [
+    ['10001 Westheimer Rd, Houston, TX', 'Houston, TX'],
+    ['10001 Westheimer Rd Houston', 'Houston, TX'],
+    ['350 Broadway New York NY', 'New York City, NY'],
+    ['100 Main St St Louis MO', 'St. Louis, MO'],
+    ['12 Oak Ave Suite 10001 Round Rock TX', 'Round Rock, TX'],
+    ['Berlin 10115', 'Berlin, Germany'],
+    ['Torstraße 1, 10119 Berlin', 'Berlin, Germany'],
+    ['10 Downing St, London SW1A 2AA', 'London, England'],
+  ]);
+});
+
+describe('text that names no city', () => {
+  for (const query of [
+    'Texas',
+    'TX',
+    'Florida',
+    'California',
+    'Virginia',
+    'Georgia',
+    'Ohio',
+    'Texas, USA',
+    'Nevada, USA',
+    'West Virginia',
+    'North Carolina',
+    'New Mexico',
+    'Main Street',
+    'Main St',
+    'Broadway',
+    'Lamar Blvd',
+    'Madison Ave',
+    '10001 Westheimer Rd',
+    '10001 Washington',
+    '1100 S Lamar',
+    '1100 S Lamar Blvd',
+    '1100 S Lamar Blvd, Texas',
+    '123 N Madison Ct',
+    '123 Peachtree St NE',
+    '123 Main St, Suite 4',
+    '123 Main St #10001',
+    'PO Box 78704',
+    '00000',
+    '%',
+    "'; DROP TABLE cities; --",
+  ]) {
+    test(`"${query}" has no result`, async () => {
+      assert.deepEqual(await findLocations({ query }), []);
+    });
+  }
+});
+
+describe('time zones', () => {
+  testFirstResults('timeZone', [
+    ['78704', 'America/Chicago'],
+    ['79901', 'America/Denver'],
+    ['92173', 'America/Los_Angeles'],
+    ['V6B 1A1', 'America/Vancouver'],
+    ['London', 'Europe/London'],
+  ]);
+});
+
+describe('address labels', () => {
+  testFirstResults('addressLabel', [
+    ['1100 S Lamar Blvd, Austin, TX 78704', '1100 S Lamar Blvd, Austin, TX 78704'],
+    ['1100 S Lamar Blvd, Aus', '1100 S Lamar Blvd, Austin, TX'],
+    ['10 Downing St, London SW1A 2AA', '10 Downing St, London SW1A 2AA'],
+    ['One Congress Plaza, Austin, TX 78701', 'One Congress Plaza, Austin, TX 78701'],
+    ['austin texas', 'Austin, TX'],
+  ]);
+});
+
+describe('biasCoordinates', () => {
+  for (const { query, biasCoordinates, expectedLabel } of [
+    { query: 'Portland', biasCoordinates: undefined, expectedLabel: 'Portland, OR' },
+    { query: 'Portland', biasCoordinates: BOSTON_COORDINATES, expectedLabel: 'Portland, ME' },
+    { query: 'London', biasCoordinates: AUSTIN_COORDINATES, expectedLabel: 'London, England' },
+  ]) {
+    test(`"${query}" with bias ${JSON.stringify(biasCoordinates)} is ${expectedLabel}`, async () => {
+      const [location] = await findLocations({ query, biasCoordinates });
+
+      assert.equal(location.label, expectedLabel);
+    });
+  }
+});
+
+describe('coordinates', () => {
+  for (const { query, precision, expectedPoint } of [
+    { query: 'Austin, TX', precision: 'city', expectedPoint: AUSTIN_COORDINATES },
+    { query: '78704', precision: 'postal_code', expectedPoint: { lat: 30.243, lng: -97.766 } },
+  ]) {
+    test(`"${query}" resolves to the centre of its ${precision}`, async () => {
+      const [location] = await findLocations({ query });
+
+      assert.equal(location.precision, precision);
+      assert.ok(computeDistanceKm(location, expectedPoint) < 0.5);
+    });
+  }
+});
+
+describe('reverse lookup', () => {
+  for (const expectedLocation of [
+    { lat: 30.2428, lng: -97.7658, label: 'Austin, TX', countryCode: 'US', timeZone: 'America/Chicago' },
+    { lat: 30.52, lng: -97.67, label: 'Round Rock, TX', countryCode: 'US', timeZone: 'America/Chicago' },
+    { lat: 31.77, lng: -106.48, label: 'El Paso, TX', countryCode: 'US', timeZone: 'America/Denver' },
+    { lat: 42.3, lng: -83.02, label: 'Windsor, ON', countryCode: 'CA', timeZone: 'America/Toronto' },
+    { lat: 51.513, lng: -0.131, label: 'London, England', countryCode: 'GB', timeZone: 'Europe/London' },
+  ]) {
+    const { lat, lng, label } = expectedLocation;
+    test(`${lat}, ${lng} is in ${label}`, async () => {
+      assert.deepEqual(await findLocations({ lat, lng }), [{ ...expectedLocation, precision: 'point' }]);
+    });
+  }
+});
+
+describe('invalid input', () => {
+  for (const [body, fieldName] of [
+    [{}, 'query'],
+    [{ query: '  ' }, 'query'],
+    [{ query: 78704 }, 'query'],
+    [{ query: 'Aus\0tin' }, 'query'],
+    [{ query: 'a'.repeat(201) }, 'query'],
+    [{ query: 'Austin', biasCoordinates: { lat: 91, lng: 0 } }, 'biasCoordinates'],
+    [{ lat: 30 }, 'lng'],
+    [{ lat: '30', lng: 0 }, 'lat'],
+  ]) {
+    test(`${JSON.stringify(body).slice(0, 60)} is a 400 on ${fieldName}`, async () => {
+      const response = await account.api.post('/geocode').send(body);
+
+      assert.equal(response.status, 400);
+      assert.deepEqual(Object.keys(response.body.error.fields), [fieldName]);
+    });
+  }
+});
+
+test('POST /geocode requires a session', async () => {
+  const response = await backend.api.post('/geocode').send({ query: 'Austin' });
+
+  assert.equal(response.status, 401);
+});
+
+test('importGazetteer skips a gazetteer of the current version', async () => {
+  assert.equal(await importGazetteer(backend.pool), false);
+});
