@@ -27,6 +27,18 @@ export function buildNotBlockedCondition(firstUserId, secondUserId) {
     )`;
 }
 
+/**
+ * Returns a subquery of the users who block, or are blocked by, `userId`. `NOT IN` hashes it once, which is
+ * faster than `buildNotBlockedCondition` in an aggregate over many rows.
+ */
+export function buildBlockedUserIdsQuery(userId) {
+  return sql`(
+    SELECT blocked_id FROM blocks WHERE blocker_id = ${userId}
+    UNION ALL
+    SELECT blocker_id FROM blocks WHERE blocked_id = ${userId}
+  )`;
+}
+
 export async function isPairBlocked(database, firstUserId, secondUserId) {
   const condition = buildNotBlockedCondition(firstUserId, secondUserId);
   const { isBlocked } = await queryRow(database, sql`SELECT NOT ${condition} AS is_blocked`);

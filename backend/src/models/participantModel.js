@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { buildNotBlockedCondition } from './blockModel.js';
+import { buildBlockedUserIdsQuery, buildNotBlockedCondition } from './blockModel.js';
 import { queryRow } from './database.js';
 
 const READ_STATE_COLUMNS = {
@@ -27,7 +27,7 @@ export function countUnreadMessages(database, { userId, conversationId = null })
       SELECT coalesce(sum(unread_count) FILTER (WHERE conversation_id = ${conversationId}), 0) AS unread_count,
         coalesce(sum(unread_count), 0) AS total_unread_count
       FROM conversation_participants
-      WHERE user_id = ${userId} AND unread_count > 0 AND ${buildNotBlockedCondition(userId, sql`counterpart_id`)}`,
+      WHERE user_id = ${userId} AND unread_count > 0 AND counterpart_id NOT IN ${buildBlockedUserIdsQuery(userId)}`,
   );
 }
 

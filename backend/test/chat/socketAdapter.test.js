@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createInquiry, sendMessage } from '../factories/chatFactory.js';
-import { recordEvents } from '../support/chatSocket.js';
+import { emitMessage, recordEvents } from '../support/chatSocket.js';
 import { startTestBackend } from '../support/testBackend.js';
+import { runWithPool } from '../support/testDatabase.js';
 import { connectSocket, waitForEvent } from '../support/testSocket.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -21,10 +22,20 @@ async function startCluster(context) {
   return { ...inquiry, firstServer, secondServer, ownerSocket };
 }
 
-async function dropListenConnections({ firstServer, owner, ownerSocket }) {
-  const listenerQuery = `FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'LISTEN%'`;
-  await firstServer.pool.query(`SELECT pg_terminate_backend(pid, 5000) ${listenerQuery}`);
-  await waitUntil(async () => (await firstServer.pool.query(`SELECT ${listenerQuery}`)).rowCount === 2);
+/** Making the database unavailable also drops its open connections. */
+function setDatabaseAvailable(server, isAvailable) {
+  const databaseName = new URL(server.dependencies.config.databaseUrl).pathname.slice(1);
+  return runWithPool('postgres', async (pool) => {
+    await pool.query(`ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS ${isAvailable}`);
+    if (!isAvailable) {
+      await pool.query('SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1', [
+        databaseName,
+      ]);
+    }
+  });
+}
+
+async function waitForRelay({ firstServer, owner, ownerSocket }) {
   const probes = recordEvents(ownerSocket, 'probe');
   await waitUntil(() => {
     firstServer.dependencies.eventPublisher.publishToUser(owner.id, 'probe');
@@ -54,11 +65,43 @@ test('signing out closes a socket on another server', async (context) => {
   assert.equal(await disconnection, 'io server disconnect');
 });
 
-test('a lost LISTEN connection is replaced, and its pool slot is released', async (context) => {
+for (const [description, body] of Object.entries(BODIES)) {
+  test(`${description} published during a database outage does not stop later events`, async (context) => {
+    const cluster = await startCluster(context);
+    const { firstServer, professional, owner, conversation, ownerSocket } = cluster;
+    await setDatabaseAvailable(firstServer, false);
+
+    firstServer.dependencies.eventPublisher.publishToUser(owner.id, 'lost.event', { body });
+
+    await setDatabaseAvailable(firstServer, true);
+    await waitForRelay(cluster);
+    const event = waitForEvent(ownerSocket, 'message.new');
+    await sendMessage(professional, conversation, 'After the outage');
+    assert.equal((await event).body, 'After the outage');
+  });
+}
+
+test('a send during a database outage gets a 5xx error, and the socket stays open', async (context) => {
+  const { firstServer, conversation, ownerSocket } = await startCluster(context);
+  await setDatabaseAvailable(firstServer, false);
+
+  const sending = emitMessage(ownerSocket, {
+    clientId: 'client-1',
+    conversationId: conversation.id,
+    body: 'Hello',
+  });
+
+  await assert.rejects(sending, ({ status }) => status >= 500);
+  assert.equal(ownerSocket.connected, true);
+});
+
+test('a lost LISTEN connection releases its pool slot', async (context) => {
   const cluster = await startCluster(context);
 
-  await dropListenConnections(cluster);
+  await setDatabaseAvailable(cluster.firstServer, false);
 
-  const { totalCount, idleCount } = cluster.secondServer.pool;
-  assert.equal(totalCount - idleCount, 1);
+  await setDatabaseAvailable(cluster.firstServer, true);
+  await waitForRelay(cluster);
+  const { pool } = cluster.secondServer;
+  await assert.doesNotReject(waitUntil(() => pool.totalCount - pool.idleCount === 1));
 });
