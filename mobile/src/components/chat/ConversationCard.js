@@ -55,7 +55,7 @@ export function ConversationCard({ conversation }) {
             {time}
           </Text>
         </Row>
-        <Text variant="caption" color="accent" numberOfLines={1}>
+        <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
           {title}
         </Text>
         <Row>

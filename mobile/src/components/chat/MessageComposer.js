@@ -1,7 +1,7 @@
 import { validateInput } from '@chairwell/common/fieldErrors.js';
 import { messageBodySchema } from '@chairwell/common/schemas/chatSchemas.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useMessageDraft } from '../../hooks/useMessageQueue';
@@ -12,12 +12,16 @@ import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Layout';
 import { PhotoMessageButton } from './PhotoMessageButton';
 
+const MAX_INPUT_HEIGHT = 132;
+
 export function MessageComposer({ conversationId }) {
   const { t } = useTranslation('chat');
   const { colors } = useTheme();
   const { chatService } = useServices();
+  const { fontScale } = useWindowDimensions();
   const [text, setText] = useMessageDraft(conversationId);
   const { values: body, fields } = validateInput(messageBodySchema, text);
+  const maxHeight = text ? MAX_INPUT_HEIGHT : MIN_TOUCH_SIZE * Math.max(1, fontScale);
 
   function handleSend() {
     chatService.enqueueMessage({ conversationId, body });
@@ -37,7 +41,7 @@ export function MessageComposer({ conversationId }) {
           placeholderTextColor={colors.placeholder}
           style={[
             styles.input,
-            { color: colors.onSurface, borderColor: fields ? colors.error : colors.outline },
+            { maxHeight, color: colors.onSurface, borderColor: fields ? colors.error : colors.outline },
           ]}
         />
         <IconButton
@@ -58,7 +62,6 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,
-    maxHeight: 132,
     paddingHorizontal: spacing.lg,
     paddingTop: 11,
     paddingBottom: 11,

@@ -4,19 +4,34 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { useUnreadMessageCount } from '../../hooks/useConversations';
-import { typography } from '../../theme';
 import { CountBadge } from '../ui/CountBadge';
 import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 
 const TAB_BAR_HEIGHT = 58;
 
 function TabIcon({ icon, isFocused, unreadCount }) {
+  const { colors } = useTheme();
   const name = isFocused ? icon : `${icon}-outline`;
   return (
     <View style={styles.icon}>
       <Icon name={name} size={22} color={isFocused ? 'accent' : 'onSurfaceVariant'} />
-      <CountBadge count={unreadCount} style={styles.badge} />
+      <CountBadge count={unreadCount} style={[styles.badge, { borderColor: colors.surface }]} />
     </View>
+  );
+}
+
+function TabLabel({ title, isFocused }) {
+  return (
+    <Text
+      variant="tab"
+      color={isFocused ? 'accent' : 'onSurfaceVariant'}
+      align="center"
+      allowFontScaling={false}
+      style={styles.label}
+    >
+      {title}
+    </Text>
   );
 }
 
@@ -26,6 +41,7 @@ function buildTabOptions(t, { name, icon, unreadCount }) {
     title,
     tabBarAccessibilityLabel:
       unreadCount > 0 ? `${title}, ${t('chat:unreadCount', { count: unreadCount })}` : title,
+    tabBarLabel: ({ focused }) => <TabLabel title={title} isFocused={focused} />,
     tabBarIcon: ({ focused }) => <TabIcon icon={icon} isFocused={focused} unreadCount={unreadCount} />,
   };
 }
@@ -33,18 +49,13 @@ function buildTabOptions(t, { name, icon, unreadCount }) {
 /** Each of `tabs` is `{ name, icon }`, where `name` is both the route and its key under `tabs`. */
 export function RoleTabs({ tabs }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const unreadCounts = { messages: useUnreadMessageCount() };
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
-        tabBarActiveTintColor: colors.accent,
-        tabBarInactiveTintColor: colors.onSurfaceVariant,
-        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: typography.tab,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
@@ -61,5 +72,7 @@ export function RoleTabs({ tabs }) {
 
 const styles = StyleSheet.create({
   icon: { width: 64, alignItems: 'center' },
-  badge: { position: 'absolute', top: -5, left: 35 },
+  // Wider than one of five tabs on a small phone, so that the longest label is not truncated.
+  label: { width: 80, pointerEvents: 'none' },
+  badge: { position: 'absolute', top: -6, left: 36, borderWidth: 1.5 },
 });

@@ -1,0 +1,1 @@
+export const LISTING_KIND_ICONS = { job: 'briefcase-outline', rental: 'key-outline' };
