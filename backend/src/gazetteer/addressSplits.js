@@ -19,7 +19,9 @@ export function listCityNames(tokens, { hasArea }) {
       street.every(hasDigit) && precedingTokens.filter(hasDigit).length > street.length;
     const followsStreet =
       street.slice(1).some(isStreetType) || (hasArea && street.some(hasDigit) && street.some(isProperName));
-    const canBeName = !hasDigit(suffix[0]) && (hasArea || suffix.some(isProperName));
+    // In "123 Peachtree St NE", the generic words after the street still belong to it.
+    const continuesStreet = precedingTokens.length > 0 && !hasArea && !suffix.some(isProperName);
+    const canBeName = !hasDigit(suffix[0]) && !continuesStreet;
     return canBeName && (street.length === 0 || followsPostalCode || followsStreet);
   });
 }

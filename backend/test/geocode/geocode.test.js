@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { computeDistanceKm } from '@chairwell/common/distance.js';
+import fc from 'fast-check';
 import { importGazetteer } from '../../src/gazetteer/importGazetteer.js';
 import { AUSTIN_COORDINATES, createAccount } from '../factories/accountFactory.js';
 import { GAZETTEER_TEMPLATE } from '../support/gazetteerTemplate.js';
@@ -67,6 +68,7 @@ describe('misspellings', () => {
 describe('type-ahead', () => {
   testFirstResults('label', [
     ['Aus', 'Austin, TX'],
+    ['St. L', 'St. Louis, MO'],
     ['San Di', 'San Diego, CA'],
     ['Austin, T', 'Austin, TX'],
     ['portland mai', 'Portland, ME'],
@@ -226,6 +228,35 @@ describe('invalid input', () => {
       assert.deepEqual(Object.keys(response.body.error.fields), [fieldName]);
     });
   }
+});
+
+test('any sequence of address words gets a 200', async () => {
+  const words = [
+    '1100',
+    'S',
+    'St',
+    'Suite',
+    'Austin',
+    'New',
+    'York',
+    'TX',
+    'USA',
+    '78704',
+    'm5v',
+    ',',
+    '#',
+    '東京',
+    '\u0301',
+  ];
+  const property = fc.asyncProperty(
+    fc.array(fc.constantFrom(...words), { minLength: 1 }),
+    async (queryWords) => {
+      const response = await account.api.post('/geocode').send({ query: queryWords.join(' ') });
+      assert.equal(response.status, 200);
+    },
+  );
+
+  await fc.assert(property, { seed: 2, numRuns: 200 });
 });
 
 test('POST /geocode requires a session', async () => {

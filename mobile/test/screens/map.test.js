@@ -9,7 +9,7 @@ setUpBackend();
 
 afterEach(() => backend.pool.query(`UPDATE listings SET status = 'closed'`));
 
-async function createJob({ distanceKm = 0, ...values } = {}) {
+async function createHourlyJob({ distanceKm = 0, ...values } = {}) {
   const owner = await factories.createOwner(backend, { distanceKm });
   return factories.createJobListing(owner, { payType: 'hourly', payMin: 25, ...values });
 }
@@ -26,7 +26,7 @@ function findPin(name) {
 }
 
 test('a job’s pin is labelled with its pay', async () => {
-  await createJob({ payMin: 32 });
+  await createHourlyJob({ payMin: 32 });
 
   await openMap();
 
@@ -52,7 +52,7 @@ test('the circle has the origin and the radius of the search', async () => {
 });
 
 test('a pin shows the listing’s card, which opens its detail', async () => {
-  const listing = await createJob({ title: 'Balayage specialist' });
+  const listing = await createHourlyJob({ title: 'Balayage specialist' });
   await openMap();
 
   await pressButton(/^Job, /);
@@ -62,8 +62,8 @@ test('a pin shows the listing’s card, which opens its detail', async () => {
 });
 
 test('a cluster zooms in until its pins separate', async () => {
-  await createJob({ distanceKm: 1 });
-  await createJob({ distanceKm: 4 });
+  await createHourlyJob({ distanceKm: 1 });
+  await createHourlyJob({ distanceKm: 4 });
   await openMap();
 
   await pressButton('2 jobs');
@@ -72,8 +72,8 @@ test('a cluster zooms in until its pins separate', async () => {
 });
 
 test('listings on one point open as a list', async () => {
-  await createJob({ title: 'Senior colorist' });
-  await createJob({ title: 'Weekend barber' });
+  await createHourlyJob({ title: 'Senior colorist' });
+  await createHourlyJob({ title: 'Weekend barber' });
   await openMap();
 
   await pressButton('2 jobs');
@@ -92,7 +92,7 @@ test('"Search this area" is not offered before a pan', async () => {
 });
 
 test('"Search this area" finds a job outside the first radius', async () => {
-  const listing = await createJob({ distanceKm: 100 });
+  const listing = await createHourlyJob({ distanceKm: 100 });
   await openMap();
 
   await panMap(listing);
@@ -102,7 +102,7 @@ test('"Search this area" finds a job outside the first radius', async () => {
 });
 
 test('the map says when it shows only the nearest pins', async () => {
-  const listing = await createJob();
+  const listing = await createHourlyJob();
   await factories.insertListingCopies(backend, listing, Array(500).fill({}));
 
   await openMap();
@@ -123,7 +123,7 @@ test('the dark theme selects the dark tiles', async () => {
 });
 
 test('offline, the map shows the cached pins', async () => {
-  await createJob();
+  await createHourlyJob();
   await openMap();
   await findPin(/^Job, /);
   await pressButton('Show list');
@@ -135,7 +135,7 @@ test('offline, the map shows the cached pins', async () => {
 });
 
 test('the detail shows a small map centred on the listing', async () => {
-  const { id, lat, lng } = await createJob({ distanceKm: 8 });
+  const { id, lat, lng } = await createHourlyJob({ distanceKm: 8 });
 
   await renderApp({ account: await factories.createProfessional(backend), path: `/listings/${id}` });
 
