@@ -73,9 +73,14 @@ CREATE INDEX listings_job_profession_position_idx ON listings USING gist (profes
 WHERE kind = 'job' AND status = 'active';
 CREATE INDEX listings_rental_position_idx ON listings USING gist (position)
 WHERE kind = 'rental' AND status = 'active';
+-- Covers every filter except keywords, so that a selective search is an index-only scan.
+CREATE INDEX listings_filter_idx ON listings (kind, lat) INCLUDE (
+  id, profession, employment_type, experience_level, pay_type, pay_min, pay_max, published_at,
+  space_type, rent_amount, rent_period, amenities, available_from, available_until
+) WHERE status = 'active';
 -- Without fastupdate there is no pending list for each search to scan.
-CREATE INDEX listings_keywords_idx ON listings USING gin (keywords) WITH (fastupdate = off)
-WHERE status = 'active';
+CREATE INDEX listings_keywords_idx ON listings USING gin (keywords, (ARRAY[floor(lat * 10)]))
+WITH (fastupdate = off) WHERE status = 'active';
 
 CREATE TABLE saved_listings (
   user_id uuid NOT NULL REFERENCES users,

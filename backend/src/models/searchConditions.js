@@ -6,29 +6,30 @@ import { LISTING_IS_VISIBLE } from './listingFragments.js';
 // One millimetre absorbs the floating-point error of a listing exactly on the radius.
 const RADIUS_TOLERANCE_KM = sql`0.000001`;
 
-// A prepared plan can use a partial index only if `kind` is a literal.
-const KIND_CONDITIONS = { job: sql`listings.kind = 'job'`, rental: sql`listings.kind = 'rental'` };
+// A prepared plan can use a partial index only if its predicate appears with literals.
+export const ACTIVE_KIND_CONDITIONS = {
+  job: sql`listings.kind = 'job' AND listings.status = 'active'`,
+  rental: sql`listings.kind = 'rental' AND listings.status = 'active'`,
+};
 
 const WEEKLY_RENT = sql`round(listings.rent_amount * CASE listings.rent_period ${join(
   Object.entries(RENT_PERIODS_PER_WEEK).map(([period, factor]) => raw(`WHEN '${period}' THEN ${factor}`)),
   ' ',
 )} END, 2)`;
 
-/** A GiST index can return rows in distance order under `=`, but not under `= ANY`. */
-function buildAnyOfCondition(column, values) {
-  return Array.isArray(values) && values.length === 1
-    ? sql`${column} = ${values[0]}`
-    : sql`${column} = ANY(${values})`;
-}
-
 function buildProfessionCondition(professions, kind) {
-  const condition = buildAnyOfCondition(sql`listings.profession`, professions);
-  return kind === 'rental' ? sql`(${condition} OR listings.profession IS NULL)` : condition;
+  if (kind === 'rental') {
+    return sql`(listings.profession IS NULL OR listings.profession = ANY(${professions}))`;
+  }
+  // A GiST index returns rows in distance order under `=`, but not under `= ANY`.
+  return Array.isArray(professions) && professions.length === 1
+    ? sql`listings.profession = ${professions[0]}`
+    : sql`listings.profession = ANY(${professions})`;
 }
 
-/** A query without a word, such as "!?", restricts nothing. */
+/** The subquery makes a prepared plan parse `query` once, instead of once per row. */
 function buildKeywordCondition(query) {
-  return sql`(build_keyword_query(${query}) IS NULL OR listings.keywords @@ build_keyword_query(${query}))`;
+  return sql`listings.keywords @@ (SELECT build_keyword_query(${query}))`;
 }
 
 function buildAvailableByCondition(date) {
@@ -68,16 +69,28 @@ export const SEARCH_FILTERS = {
   endDate: { type: 'date', buildCondition: buildAvailableByCondition },
 };
 
+/** Returns the condition of each filter that `criteria` sets. */
+export function buildFilterConditions(criteria) {
+  return Object.entries(SEARCH_FILTERS)
+    .filter(([name]) => criteria[name] !== undefined)
+    .map(([name, filter]) => filter.buildCondition(criteria[name], criteria.kind));
+}
+
+/** Holds within the cube that encloses the radius. Unlike the radius itself, a GiST index can search it. */
+export function buildBoundingCondition(origin, radiusKm) {
+  return sql`listings.position <@ cube_enlarge(${origin}, ${radiusKm}, 3)`;
+}
+
 /**
  * Returns the SQL condition under which a row of `listings` matches a search, for results and alerts alike.
  * `origin` is an `sql` position. `radiusKm` and `viewerId` are values or `sql` columns.
  */
 export function buildMatchCondition({ kind, origin, radiusKm, viewerId, filterConditions }) {
   const conditions = [
-    KIND_CONDITIONS[kind],
+    ACTIVE_KIND_CONDITIONS[kind],
     ...filterConditions,
     LISTING_IS_VISIBLE,
-    sql`listings.position <@ cube_enlarge(${origin}, ${radiusKm}, 3)`,
+    buildBoundingCondition(origin, radiusKm),
     sql`compute_distance_km(listings.position, ${origin}) <= ${radiusKm}::float8 + ${RADIUS_TOLERANCE_KM}`,
     buildNotBlockedCondition(viewerId, sql`listings.owner_id`),
   ];

@@ -13,7 +13,7 @@ const owner = await createOwner(backend);
 
 /** Reads the app's translation, so that a renamed or new label fails here until profession_keywords has it. */
 async function readProfessionLabel(locale, profession) {
-  const fileUrl = new URL(`../../../mobile/src/i18n/${locale}/trade.json`, import.meta.url);
+  const fileUrl = new URL(`../../../common/i18n/${locale}/trade.json`, import.meta.url);
   return JSON.parse(await readFile(fileUrl)).profession[profession];
 }
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
-import { createAccount } from '../factories/accountFactory.js';
+import { AUSTIN_COORDINATES, createAccount } from '../factories/accountFactory.js';
 import { createBlock } from '../factories/chatFactory.js';
 import { createJobListing, createOwner, createRentalListing } from '../factories/listingFactory.js';
 import { buildCriteria, closeAllListings, insertListingCopies } from '../factories/searchFactory.js';
@@ -88,6 +88,29 @@ for (const [listingCount, isCapped] of [
     const pins = await getBody(requestSearch({}, '/listings/pins'));
 
     assert.deepEqual([pins.items.length, pins.isCapped], [500, isCapped]);
+  });
+}
+
+for (const criteria of [{ employmentType: 'contract' }, { query: 'bridal' }]) {
+  test(`${JSON.stringify(criteria)} pages through matches beyond 3,000 nearer listings`, async () => {
+    // The points are scattered, because a cube index degenerates when it is filled along a line.
+    const nearerPoints = Array.from({ length: 3100 }, (_, index) => ({
+      lat: AUSTIN_COORDINATES.lat + Math.sin(index) / 10,
+      lng: AUSTIN_COORDINATES.lng + Math.cos(index ** 2) / 10,
+    }));
+    await insertListingCopies(backend, await createJobListing(await createOwner(backend)), nearerPoints);
+    for (const distanceKm of [0, 20, 40, 40.001]) {
+      const owner = await createOwner(backend, { distanceKm });
+      await createJobListing(owner, { title: 'Bridal team', employmentType: 'contract' });
+    }
+
+    const firstPage = await getBody(requestSearch({ ...criteria, radiusKm: 40, limit: 1 }));
+    const secondPage = await getBody(
+      requestSearch({ ...criteria, radiusKm: 40, cursor: firstPage.nextCursor }),
+    );
+
+    const distances = [...firstPage.items, ...secondPage.items].map((item) => item.distanceKm.toFixed(3));
+    assert.deepEqual(distances, ['0.000', '20.000', '40.000']);
   });
 }
 
