@@ -1,13 +1,11 @@
 import { Children } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing } from '../../theme';
 
-const MIN_TWO_COLUMN_WIDTH = 360;
-
-/** Falls back to one column on a narrow screen, or at a large system text size. */
+/** Falls back to one column on a narrow screen. */
 export function TwoColumnGrid({ children }) {
-  const { width, fontScale } = useWindowDimensions();
-  const cellWidth = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? '50%' : '100%';
+  const cellWidth = useIsNarrowScreen() ? '100%' : '50%';
   return (
     <View style={styles.grid}>
       {Children.map(children, (cell) => (

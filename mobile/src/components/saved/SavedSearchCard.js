@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFilterLabels } from '../../hooks/useFilterLabels';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSavedSearchDeletion } from '../../hooks/useSavedSearches';
 import { useSearchState } from '../../hooks/useSearch';
 import { spacing } from '../../theme';
@@ -17,6 +18,7 @@ export function SavedSearchCard({ savedSearch }) {
   const { t } = useTranslation('saved');
   const { formatDistance } = useFormatters();
   const { updateSearch } = useSearchState();
+  const isOnline = useIsOnline();
   const { deleteSearch, isPending } = useSavedSearchDeletion();
   const { id, criteria, locationLabel } = savedSearch;
   const { kind, lat, lng, query = '', ...filters } = criteria;
@@ -33,7 +35,7 @@ export function SavedSearchCard({ savedSearch }) {
     <View>
       <Card onPress={handleOpen}>
         <Row gap="md" style={styles.heading}>
-          <IconTile icon="notifications-outline" tone="accent" />
+          <IconTile icon="bookmark-outline" tone="accent" />
           <Column isFlexible>
             <Text variant="bodyStrong" numberOfLines={2}>
               {title}
@@ -59,7 +61,7 @@ export function SavedSearchCard({ savedSearch }) {
         label={t('searches.delete', { title })}
         color="onSurfaceVariant"
         fill="transparent"
-        disabled={isPending}
+        disabled={isPending || !isOnline}
         onPress={() => deleteSearch(id)}
         style={styles.deleteButton}
       />

@@ -14,7 +14,7 @@ export function SavedSearchList() {
       renderItem={(savedSearch) => <SavedSearchCard savedSearch={savedSearch} />}
       emptyState={
         <EmptyState
-          icon="notifications-outline"
+          icon="bookmark-outline"
           title={t('searches.emptyTitle')}
           message={t('searches.emptyMessage')}
           actionLabel={t('browse')}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRadiusOptions } from '../../hooks/useRadiusOptions';
 import { useSavedSearchToggle } from '../../hooks/useSavedSearches';
 import { useSearchState } from '../../hooks/useSearch';
@@ -12,6 +13,7 @@ export function NoResults({ criteria }) {
   const { t } = useTranslation('search');
   const { formatDistance } = useFormatters();
   const { setRadius, updateSearch } = useSearchState();
+  const isOnline = useIsOnline();
   const { isSaved, isPending, toggleSaved } = useSavedSearchToggle(criteria);
   const { kind, radiusKm, query } = criteria;
   const widerRadius = useRadiusOptions(radiusKm).find(({ value }) => value > radiusKm);
@@ -41,9 +43,10 @@ export function NoResults({ criteria }) {
         {!isSaved && (
           <Button
             variant="ghost"
-            icon="notifications-outline"
+            icon="bookmark-outline"
             label={t('empty.saveSearch')}
             isPending={isPending}
+            disabled={!isOnline}
             onPress={toggleSaved}
           />
         )}

@@ -29,7 +29,7 @@ export function OriginPill() {
       <Touchable
         aria-label={t('origin.change', { location: label })}
         onPress={() => setIsSheetOpen(true)}
-        style={[styles.pill, { backgroundColor: colors.surface }]}
+        style={[styles.pill, { backgroundColor: colors.surface, borderColor: colors.divider }]}
       >
         <Icon name="location" size={18} color="accent" />
         <Text variant="bodyStrong" numberOfLines={1} style={styles.label}>
@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
     borderRadius: radius.full,
+    borderWidth: StyleSheet.hairlineWidth,
     boxShadow: shadows.sm,
   },
   label: { flexShrink: 1 },

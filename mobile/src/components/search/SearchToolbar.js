@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSavedSearchToggle } from '../../hooks/useSavedSearches';
 import { useSearchState } from '../../hooks/useSearch';
 import { spacing } from '../../theme';
 import { countFilters } from '../../utils/searchFilters';
@@ -10,11 +9,11 @@ import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Layout';
 import { FiltersSheet } from './FiltersSheet';
 import { RadiusChip } from './RadiusChip';
+import { SaveSearchButton } from './SaveSearchButton';
 
 export function SearchToolbar({ criteria }) {
   const { t } = useTranslation('search');
   const { isMapVisible, updateSearch } = useSearchState();
-  const { isSaved, isPending, toggleSaved } = useSavedSearchToggle(criteria);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const filterCount = countFilters(criteria);
   return (
@@ -32,13 +31,7 @@ export function SearchToolbar({ criteria }) {
           isSelected={filterCount > 0}
           onPress={() => setIsSheetOpen(true)}
         />
-        <Chip
-          icon={isSaved ? 'notifications' : 'notifications-outline'}
-          label={t(isSaved ? 'toolbar.alertsOn' : 'toolbar.saveSearch')}
-          isSelected={isSaved}
-          disabled={isPending}
-          onPress={toggleSaved}
-        />
+        <SaveSearchButton criteria={criteria} />
       </ScrollView>
       <IconButton
         icon={isMapVisible ? 'list' : 'map-outline'}
@@ -53,6 +46,6 @@ export function SearchToolbar({ criteria }) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingRight: spacing.lg - spacing.xxs, paddingTop: spacing.xs },
+  toolbar: { paddingRight: spacing.lg - spacing.xxs, paddingVertical: spacing.xs },
   chips: { gap: spacing.xs + spacing.xxs, paddingLeft: spacing.lg },
 });
