@@ -1,3 +1,4 @@
+const { expo } = require('./app.json');
 const privacyManifests = require('./privacyManifest.json');
 const { ios: permissionTexts } = require('./src/i18n/en/native.json');
 
@@ -10,7 +11,7 @@ function assertReleaseApiUrl({ NODE_ENV, EXPO_PUBLIC_API_URL = '' }) {
   }
 }
 
-function listPlugins(config) {
+function listPlugins() {
   const cameraOptions = {
     cameraPermission: permissionTexts.NSCameraUsageDescription,
     microphonePermission: false,
@@ -20,7 +21,7 @@ function listPlugins(config) {
     'expo-background-task',
     '@react-native-community/datetimepicker',
     ['expo-splash-screen', { image: './assets/logo.png', imageWidth: 112, backgroundColor: '#061426' }],
-    ['expo-localization', { supportedLocales: Object.keys(config.locales) }],
+    ['expo-localization', { supportedLocales: Object.keys(expo.locales) }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#F59E0B' }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-camera', { ...cameraOptions, recordAudioAndroid: false, barcodeScannerEnabled: false }],
@@ -50,5 +51,5 @@ function listPlugins(config) {
 
 module.exports = function buildAppConfig({ config }) {
   assertReleaseApiUrl(process.env);
-  return { ...config, ios: { ...config.ios, privacyManifests }, plugins: listPlugins(config) };
+  return { ...config, ios: { ...config.ios, privacyManifests }, plugins: listPlugins() };
 };

@@ -5,7 +5,8 @@ import { test } from 'node:test';
 import { DEFAULT_LOCALE, LOCALES } from '@chairwell/common/enums/userEnums.js';
 
 const TRANSLATION_DIRECTORIES = ['backend/src/i18n', 'common/i18n', 'mobile/src/i18n'];
-const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
+// i18next uses `_zero` in every language, so it is compared like any other key.
+const PLURAL_SUFFIX_PATTERN = /_(one|two|few|many|other)$/;
 
 function flattenEntries(value, key) {
   if (typeof value === 'string') {
@@ -20,12 +21,14 @@ function flattenEntries(value, key) {
 function readTranslations(directory, locale) {
   const localeDirectory = path.join(import.meta.dirname, '../..', directory, locale);
   return new Map(
-    readdirSync(localeDirectory).flatMap((fileName) =>
-      flattenEntries(
-        JSON.parse(readFileSync(path.join(localeDirectory, fileName))),
-        path.basename(fileName, '.json'),
+    readdirSync(localeDirectory)
+      .filter((fileName) => fileName.endsWith('.json'))
+      .flatMap((fileName) =>
+        flattenEntries(
+          JSON.parse(readFileSync(path.join(localeDirectory, fileName))),
+          path.basename(fileName, '.json'),
+        ),
       ),
-    ),
   );
 }
 
