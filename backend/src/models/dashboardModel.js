@@ -1,20 +1,11 @@
 import sql, { empty } from 'sql-template-tag';
+import { buildBlockedUserIdsQuery } from './blockModel.js';
 import { queryRow, queryRows } from './database.js';
 import { LISTING_BASE_COLUMNS, LISTING_EXPIRY_DATE } from './listingFragments.js';
 
-// PostgreSQL hashes this set once. With buildNotBlockedCondition, it compares every row with every block.
-function buildUnblockedProCondition(ownerId) {
-  return sql`
-    pro_id NOT IN (
-      SELECT blocked_id FROM blocks WHERE blocker_id = ${ownerId}
-      UNION ALL
-      SELECT blocker_id FROM blocks WHERE blocked_id = ${ownerId}
-    )`;
-}
-
 // The counts omit blocked professionals and empty conversations, as the lists that they open do.
 function buildCountColumns(ownerId) {
-  const isCounted = sql`listing_id = listings.id AND ${buildUnblockedProCondition(ownerId)}`;
+  const isCounted = sql`listing_id = listings.id AND pro_id NOT IN ${buildBlockedUserIdsQuery(ownerId)}`;
   return sql`
     (SELECT count(*) FROM applications WHERE ${isCounted}) AS applicant_count,
     (SELECT count(*) FROM applications WHERE ${isCounted} AND status = 'submitted') AS new_applicant_count,
@@ -49,7 +40,7 @@ export function findDashboardCounts(database, ownerId) {
         (
           SELECT count(*) FROM applications
           WHERE owner_id = ${ownerId} AND status = 'submitted'
-            AND ${buildUnblockedProCondition(ownerId)}
+            AND pro_id NOT IN ${buildBlockedUserIdsQuery(ownerId)}
         ) AS new_applicant_count`,
   );
 }
