@@ -16,6 +16,14 @@ async function fetchApplication({ owner, application }) {
 }
 
 describe('Applicants', () => {
+  test('the empty list links to the postings', async () => {
+    await renderApp({ account: await factories.createOwner(backend), path: '/applicants' });
+
+    await pressButton('Go to postings');
+
+    expect(await findHeading('Your postings')).toBeOnTheScreen();
+  });
+
   test('a new applicant appears with experience and portfolio photos while the list is open', async () => {
     const { owner, listing } = await factories.createJobContext(backend);
     const professional = await factories.createProfessional(backend, { yearsExperience: 6 });

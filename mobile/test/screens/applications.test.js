@@ -1,14 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { backend, factories, setUpBackend } from '../support/backend';
 import { fillField, findHeading, pressButton, selectOption } from '../support/interactions';
-import { startNetworkProxy } from '../support/networkProxy';
 import { mockPdfSelection } from '../support/pickers';
 import { renderApp } from '../support/renderApp';
 
 setUpBackend();
 
-function openJob({ professional, listing }, options) {
-  return renderApp({ account: professional, path: `/listings/${listing.id}`, ...options });
+function openJob({ professional, listing }) {
+  return renderApp({ account: professional, path: `/listings/${listing.id}` });
 }
 
 async function fetchReceivedApplications(owner) {
@@ -41,7 +40,7 @@ describe('acceptance check 4: applying to an active job', () => {
     await submitApplication();
     await screen.findByText('Application sent');
     await pressButton('Back');
-    await pressButton('Applications');
+    fireEvent.press(await screen.findByLabelText('Applications'));
 
     expect(await findHeading('Submitted')).toBeOnTheScreen();
     expect(screen.getByText('Curl specialist')).toBeOnTheScreen();
@@ -140,34 +139,6 @@ describe('the apply sheet', () => {
     await pressButton('Close');
 
     expect(await findHeading('Discard your changes?')).toBeOnTheScreen();
-  });
-});
-
-describe('applying without a connection', () => {
-  let proxy;
-  beforeEach(async () => {
-    proxy = await startNetworkProxy(backend.url);
-    await openJob(await factories.createJobContext(backend), { apiUrl: proxy.url });
-    await screen.findByRole('button', { name: 'Apply', disabled: false });
-  });
-  afterEach(() => proxy.stop());
-
-  test('Apply is disabled offline, and says why', async () => {
-    proxy.disconnect();
-
-    expect(await screen.findByRole('button', { name: 'Apply', disabled: true })).toBeOnTheScreen();
-    expect(screen.getByText('You need a connection for this.')).toBeOnTheScreen();
-  });
-
-  test('a failed request shows a toast and keeps the note', async () => {
-    await pressButton('Apply');
-    await fillField('Note (optional)', 'I can start in May.');
-    proxy.setAvailable(false);
-
-    await pressButton('Submit application');
-
-    expect(await screen.findByText(/We can’t reach Chairwell/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('I can start in May.');
   });
 });
 

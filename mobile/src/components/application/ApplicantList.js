@@ -18,7 +18,7 @@ function setFilter(filter) {
 }
 
 /** Lists the applicants to `listingId`, or to all of the owner's jobs. */
-export function ApplicantList({ listingId }) {
+export function ApplicantList({ listingId, onOpenPostings }) {
   const { t } = useTranslation('applications');
   const { status } = useLocalSearchParams();
   const filterParams = PARAMS_BY_FILTER.get(status);
@@ -38,7 +38,7 @@ export function ApplicantList({ listingId }) {
             title={t(`${emptyStateKey}.title`)}
             message={t(`${emptyStateKey}.message`)}
             actionLabel={t(`${emptyStateKey}.action`)}
-            onAction={() => (filterParams ? setFilter('all') : router.dismissTo('/postings'))}
+            onAction={filterParams ? () => setFilter('all') : onOpenPostings}
           />
         }
       />

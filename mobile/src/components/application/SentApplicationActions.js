@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { spacing } from '../../theme';
 import { MessageButton } from '../chat/MessageButton';
 import { Button } from '../ui/Button';
@@ -13,6 +14,7 @@ import { CloseApplicationDialog } from './CloseApplicationDialog';
 /** The footer of a Card that shows a professional's own application. */
 export function SentApplicationActions({ application }) {
   const { t } = useTranslation('applications');
+  const isOnline = useIsOnline();
   const [isWithdrawing, setIsWithdrawing] = useState(false);
   const { listing } = application;
   const canWithdraw = isApplicationActive(application.status);
@@ -36,7 +38,12 @@ export function SentApplicationActions({ application }) {
           </>
         )}
         {canWithdraw && (
-          <Button label={t('withdraw')} onPress={() => setIsWithdrawing(true)} {...buttonProps} />
+          <Button
+            label={t('withdraw')}
+            disabled={!isOnline}
+            onPress={() => setIsWithdrawing(true)}
+            {...buttonProps}
+          />
         )}
       </Row>
       {isWithdrawing && (

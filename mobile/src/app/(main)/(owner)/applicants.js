@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ApplicantList } from '../../../components/application/ApplicantList';
 import { Header } from '../../../components/ui/Header';
@@ -7,7 +8,7 @@ export default function AllApplicantsScreen() {
   const { t } = useTranslation();
   return (
     <Screen header={<Header title={t('tabs.applicants')} hasBackButton={false} />}>
-      <ApplicantList />
+      <ApplicantList onOpenPostings={() => router.navigate('/postings')} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ApplicantList } from '../../../../components/application/ApplicantList';
 import { Header } from '../../../../components/ui/Header';
@@ -11,7 +11,7 @@ export default function JobApplicantsScreen() {
   const { data: listing } = useListing(id);
   return (
     <Screen header={<Header title={listing?.title ?? t('tabs.applicants')} />}>
-      <ApplicantList listingId={id} />
+      <ApplicantList listingId={id} onOpenPostings={() => router.dismissTo('/postings')} />
     </Screen>
   );
 }
