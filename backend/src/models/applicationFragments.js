@@ -9,15 +9,11 @@ export const APPLICATION_IS_NOT_BLOCKED = buildNotBlockedCondition(
   sql`applications.pro_id`,
 );
 
-export function buildReceivedCondition(ownerId) {
-  return sql`(
-    applications.owner_id = ${ownerId} AND ${buildNotBlockedCondition(ownerId, sql`applications.pro_id`)}
-  )`;
-}
-
 /** A block hides an application from the owner. The professional keeps it, in order to withdraw it. */
 export function buildApplicationReadableCondition(viewerId) {
-  return sql`(applications.pro_id = ${viewerId} OR ${buildReceivedCondition(viewerId)})`;
+  return sql`(
+    applications.pro_id = ${viewerId} OR (applications.owner_id = ${viewerId} AND ${APPLICATION_IS_NOT_BLOCKED})
+  )`;
 }
 
 export function buildBusinessCondition(businessId) {

@@ -5,8 +5,8 @@ import {
   APPLICATION_IS_NOT_BLOCKED,
   buildApplicationReadableCondition,
   buildBusinessCondition,
-  buildReceivedCondition,
 } from './applicationFragments.js';
+import { buildNotBlockedCondition } from './blockModel.js';
 import { queryRow, queryRows } from './database.js';
 
 // PostgreSQL writes a timestamp in JSON with "+00:00"; this format matches the API's other timestamps.
@@ -129,13 +129,14 @@ function listApplications(database, { condition, order, status, businessId, isAw
   );
 }
 
-/** Lists an owner's applicants, newest first. */
+/** Lists an owner's applicants, newest first. The caller must check that `listingId` belongs to `ownerId`. */
 export function listReceivedApplications(database, { ownerId, listingId, after, ...filters }) {
+  // With both columns in the condition, the planner underestimates the row count and sorts every applicant.
+  const scope = listingId ? sql`listing_id = ${listingId}` : sql`owner_id = ${ownerId}`;
   return listApplications(database, {
     ...filters,
     condition: sql`
-      ${buildReceivedCondition(ownerId)}
-      ${listingId ? sql`AND listing_id = ${listingId}` : empty}
+      ${scope} AND ${buildNotBlockedCondition(ownerId, sql`applications.pro_id`)}
       ${after ? sql`AND (created_at, id) < (${after.timestamp}, ${after.id})` : empty}`,
     order: sql`created_at DESC, id DESC`,
   });
