@@ -16,14 +16,12 @@ async function seedModerator(backend) {
     password: TEST_PASSWORD,
   });
   await getBody(
-    moderator.api
-      .put('/me/profile')
-      .send({
-        displayName: 'Alex Morgan',
-        primaryProfession: 'barber',
-        placeLabel: 'Austin, TX',
-        ...AUSTIN_COORDINATES,
-      }),
+    moderator.api.put('/me/profile').send({
+      displayName: 'Alex Morgan',
+      primaryProfession: 'barber',
+      placeLabel: 'Austin, TX',
+      ...AUSTIN_COORDINATES,
+    }),
   );
   await updateModeratorAccess(backend.pool, { email: moderator.email, isModerator: true });
 }
@@ -50,14 +48,12 @@ async function seedUnpublishedListings(listings) {
 
 function seedReport(reporter, listing) {
   return getBody(
-    reporter.api
-      .post('/reports')
-      .send({
-        targetType: 'listing',
-        targetId: listing.id,
-        reason: 'scam',
-        details: 'They asked for a deposit before I could see the space.',
-      }),
+    reporter.api.post('/reports').send({
+      targetType: 'listing',
+      targetId: listing.id,
+      reason: 'scam',
+      details: 'They asked for a deposit before I could see the space.',
+    }),
   );
 }
 

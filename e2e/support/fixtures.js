@@ -15,12 +15,13 @@ async function startPreviewServer() {
 }
 
 /** Runs in the page before the app starts. */
-function initializePreview({ apiUrl, token, user }) {
+function initializePreview({ apiUrl, storedItems }) {
   globalThis.CHAIRWELL_API_URL = apiUrl;
-  if (token) {
-    localStorage.setItem('chairwell.token', token);
-    localStorage.setItem('chairwell.user', JSON.stringify(user));
-  }
+  Object.entries(storedItems).forEach(([key, value]) => localStorage.setItem(key, value));
+}
+
+async function getSessionItems(account) {
+  return { 'chairwell.token': account.token, 'chairwell.user': (await account.api.get('/me')).text };
 }
 
 export const test = baseTest.extend({
@@ -44,11 +45,14 @@ export const test = baseTest.extend({
   /** Opens the app in a new browser context, as on a separate phone, signed in as `account` if given. */
   openApp: async ({ backend, browser }, provideFixture) => {
     const contexts = [];
-    await provideFixture(async ({ account, path = '/' } = {}) => {
-      const context = await browser.newContext();
+    await provideFixture(async ({ account, path = '/', storedItems, ...contextOptions } = {}) => {
+      const context = await browser.newContext(contextOptions);
       contexts.push(context);
-      const user = account && (await account.api.get('/me')).body;
-      await context.addInitScript(initializePreview, { apiUrl: backend.url, token: account?.token, user });
+      const sessionItems = account && (await getSessionItems(account));
+      await context.addInitScript(initializePreview, {
+        apiUrl: backend.url,
+        storedItems: { ...storedItems, ...sessionItems },
+      });
       const page = await context.newPage();
       await page.goto(backend.previewUrl + path);
       return page;

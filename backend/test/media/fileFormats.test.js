@@ -15,7 +15,7 @@ const account = await createAccount(backend);
 const RED = { r: 220, g: 40, b: 40 };
 const jpeg = await createImage({ background: RED }).jpeg().toBuffer();
 const pdf = await createPdf();
-// RED in Display P3, encoded with ImageMagick, because sharp has no HEVC encoder.
+// RED in Display P3, encoded with libheif's heif-enc, because sharp has no HEVC encoder.
 const heic = await readFile(new URL('fixtures/display-p3.heic', import.meta.url));
 
 async function storeAndDownload(contents, size = 'display') {

@@ -10,7 +10,7 @@ setUpBackend({ hasGazetteer: true });
 
 beforeEach(() => factories.closeAllListings(backend));
 
-async function createJob(title, { distanceKm, ...values } = {}) {
+async function publishJob(title, { distanceKm, ...values } = {}) {
   return factories.createJobListing(await factories.createOwner(backend, { distanceKm }), {
     title,
     ...values,
@@ -37,7 +37,7 @@ async function applyFilter(optionName) {
 
 describe('acceptance check 2: a job 8 km away', () => {
   test('is listed with a radius of 10 km', async () => {
-    await createJob('Senior colorist', { distanceKm: 8 });
+    await publishJob('Senior colorist', { distanceKm: 8 });
     await renderHome({ radiusKm: 5 });
 
     await selectRadius('10 km');
@@ -46,7 +46,7 @@ describe('acceptance check 2: a job 8 km away', () => {
   });
 
   test('is not listed with a radius of 5 km', async () => {
-    await createJob('Senior colorist', { distanceKm: 8 });
+    await publishJob('Senior colorist', { distanceKm: 8 });
     await renderHome({ radiusKm: 10 });
 
     await selectRadius('5 km');
@@ -57,8 +57,8 @@ describe('acceptance check 2: a job 8 km away', () => {
 
 describe('acceptance check 3: the employment type filter', () => {
   test('Booth rent leaves only listings of that type', async () => {
-    await createJob('Booth for a barber', { employmentType: 'booth_rent' });
-    await createJob('Full-time stylist', { employmentType: 'full_time' });
+    await publishJob('Booth for a barber', { employmentType: 'booth_rent' });
+    await publishJob('Full-time stylist', { employmentType: 'full_time' });
     await renderHome();
 
     await applyFilter('Booth rent');
@@ -70,7 +70,7 @@ describe('acceptance check 3: the employment type filter', () => {
 
 describe('Filters', () => {
   test('Reset lists every job again', async () => {
-    await createJob('Full-time stylist', { employmentType: 'full_time' });
+    await publishJob('Full-time stylist', { employmentType: 'full_time' });
     await renderHome();
     await applyFilter('Booth rent');
 
@@ -91,8 +91,8 @@ describe('Filters', () => {
   });
 
   test('a minimum pay hides jobs that pay less', async () => {
-    await createJob('Junior stylist', { payType: 'hourly', payMin: 15, payMax: 22 });
-    await createJob('Master stylist', { payType: 'hourly', payMin: 20, payMax: 30 });
+    await publishJob('Junior stylist', { payType: 'hourly', payMin: 15, payMax: 22 });
+    await publishJob('Master stylist', { payType: 'hourly', payMin: 20, payMax: 30 });
     await renderHome();
 
     await pressButton('Filters');
@@ -108,7 +108,7 @@ describe('Filters', () => {
 
 describe('Home', () => {
   test('the empty state widens the radius', async () => {
-    await createJob('Senior colorist', { distanceKm: 8 });
+    await publishJob('Senior colorist', { distanceKm: 8 });
     await renderHome({ radiusKm: 5 });
 
     await pressButton('Widen to 10 km');
@@ -117,8 +117,8 @@ describe('Home', () => {
   });
 
   test('a keyword narrows the results', async () => {
-    await createJob('Fades and shaves', { profession: 'barber' });
-    await createJob('Senior colorist', { profession: 'colorist' });
+    await publishJob('Fades and shaves', { profession: 'barber' });
+    await publishJob('Senior colorist', { profession: 'colorist' });
     await renderHome();
     await screen.findByText('Senior colorist');
 
@@ -150,7 +150,7 @@ describe('Home', () => {
   });
 
   test('the map shows a result as a pin with its pay', async () => {
-    await createJob('Senior colorist', { payType: 'hourly', payMin: 24, payMax: 30 });
+    await publishJob('Senior colorist', { payType: 'hourly', payMin: 24, payMax: 30 });
     await renderHome();
 
     await pressButton('Show map');
@@ -159,7 +159,7 @@ describe('Home', () => {
   });
 
   test('a relaunch shows cached results although no request can be answered', async () => {
-    await createJob('Senior colorist');
+    await publishJob('Senior colorist');
     const proxy = await startNetworkProxy(backend.url);
     await renderHome({ apiUrl: proxy.url });
     await waitFor(async () =>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { backend, factories, setUpBackend } from '../support/backend';
 import { findHeading, pickDate, pressButton, selectOption } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -91,7 +91,7 @@ describe('Saved', () => {
 
     await pressButton('Save Senior colorist');
 
-    await pressButton(/^Saved/);
+    fireEvent.press(screen.getByText('Saved'));
     await findHeading('Saved');
     expect(await screen.findByText('Senior colorist')).toBeOnTheScreen();
   });

@@ -9,6 +9,7 @@ import { PhotoGallery } from './PhotoGallery';
 
 const ASPECT_RATIO = 16 / 10;
 const SWIPE_THRESHOLD = 10;
+const SNAP_MOMENTUM_SECONDS = 0.2;
 
 /** Leaves vertical drags to the screen's scroll view. */
 function configurePanGesture(gesture) {
@@ -22,8 +23,16 @@ export function PhotoCarousel({ mediaIds }) {
   const [width, setWidth] = useState(windowWidth);
   const [activeIndex, setActiveIndex] = useState(0);
   const [galleryIndex, setGalleryIndex] = useState(null);
+  // The photo follows the pointer, so a swipe can also end as a press on it.
+  const [isSwiping, setIsSwiping] = useState(false);
   const total = mediaIds.length;
   const size = { width, height: width / ASPECT_RATIO };
+
+  function handleSnap(index) {
+    setActiveIndex(index);
+    setIsSwiping(false);
+  }
+
   if (total === 0) {
     return null;
   }
@@ -32,16 +41,21 @@ export function PhotoCarousel({ mediaIds }) {
       <Carousel
         data={mediaIds}
         loop={false}
+        // The default mode returns to the same photo after a long drag that ends without velocity.
+        snapMode="nearest"
+        snapMomentum={SNAP_MOMENTUM_SECONDS}
         scrollEnabled={total > 1}
         renderWindowSize={3}
         keyExtractor={(mediaId) => mediaId}
         onConfigurePanGesture={configurePanGesture}
-        onSnapToItem={setActiveIndex}
+        onScrollStart={() => setIsSwiping(true)}
+        onSnapToItem={handleSnap}
         style={size}
         renderItem={({ item: mediaId, index }) => (
           <Pressable
             role="button"
             aria-label={t('photoPosition', { position: index + 1, total })}
+            disabled={isSwiping}
             onPress={() => setGalleryIndex(index)}
           >
             <MediaImage mediaId={mediaId} style={size} />
