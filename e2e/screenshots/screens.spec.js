@@ -2,8 +2,8 @@ import { createRequire } from 'node:module';
 import AxeBuilder from '@axe-core/playwright';
 import { fillRouteParameters } from '@chairwell/backend/test/support/routeTable.js';
 import { expect } from '@playwright/test';
-import { SCREENS_BY_ACCOUNT } from './screenTable.js';
 import { test } from './seedFixture.js';
+import { SCREENS } from './tables/index.js';
 
 const require = createRequire(import.meta.url);
 
@@ -64,12 +64,8 @@ async function listSeriousViolations(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
 
-const screens = Object.entries(SCREENS_BY_ACCOUNT).flatMap(([accountName, rows]) =>
-  rows.map((row) => ({ accountName, ...row })),
-);
-
 for (const { locale, viewport, colorSchemes } of VARIANTS) {
-  for (const { accountName, name, path, steps = [], isFullLength } of screens) {
+  for (const { accountName, name, path, steps = [], isFullLength } of SCREENS) {
     test(`${name} (${locale}) has no serious accessibility violation`, async ({ seed, openApp }) => {
       const account = seed.accounts[accountName];
       await account?.api.patch('/me').send({ locale });

@@ -45,14 +45,14 @@ test('a new owner hires a new professional', async ({ backend, openApp }) => {
   for (const statusLabel of ['Shortlisted', 'Offered']) {
     await test.step(`the professional sees ${statusLabel}`, async () => {
       await pressButton(ownerPage, 'Change status');
-      await selectOption(ownerPage, new RegExp(`^${statusLabel}`));
+      await pressButton(ownerPage, new RegExp(`^${statusLabel}`));
       await expect(getVisibleText(professionalPage, statusLabel)).toBeVisible();
     });
   }
 
   await test.step('the professional sees Hired', async () => {
     await pressButton(ownerPage, 'Change status');
-    await selectOption(ownerPage, /^Hired/);
+    await pressButton(ownerPage, /^Hired/);
     await pressButton(ownerPage, 'Mark as hired');
     await expect(getVisibleText(professionalPage, 'Hired')).toBeVisible();
   });

@@ -1,0 +1,32 @@
+export const SEARCH_SCREENS = [
+  { name: 'empty-home', accountName: 'newProfessional', path: '/home' },
+  { name: 'empty-saved', accountName: 'newProfessional', path: '/saved' },
+  { name: 'home', accountName: 'professional', path: '/home' },
+  { name: 'home-rentals', accountName: 'professional', path: '/home', steps: ['search:kinds.rental'] },
+  { name: 'home-map', accountName: 'professional', path: '/home', steps: ['search:toolbar.showMap'] },
+  { name: 'search-origin', accountName: 'professional', path: '/home', steps: [/Austin, TX/] },
+  {
+    name: 'job-filters',
+    accountName: 'professional',
+    path: '/home',
+    steps: ['search:filters.title'],
+    isFullLength: true,
+  },
+  {
+    name: 'rental-filters',
+    accountName: 'professional',
+    path: '/home',
+    steps: ['search:kinds.rental', 'search:filters.title'],
+    isFullLength: true,
+  },
+  { name: 'job', accountName: 'professional', path: '/listings/:jobId', isFullLength: true },
+  { name: 'rental', accountName: 'professional', path: '/listings/:rentalId', isFullLength: true },
+  { name: 'saved', accountName: 'professional', path: '/saved' },
+  { name: 'saved-searches', accountName: 'professional', path: '/saved', steps: ['saved:searches.title'] },
+  {
+    name: 'compare',
+    accountName: 'professional',
+    path: '/compare?listingIds=:appliedJobId,:rentalId,:jobId',
+    isFullLength: true,
+  },
+];
