@@ -9,7 +9,7 @@ export async function listNotifications(request, response) {
   const rows = await notificationModel.listNotifications(request.app.locals.pool, {
     userId: request.user.id,
     sortKey: decodeCursor(cursor),
-    limit: limit + 1,
+    limit,
   });
   response.json(buildPage(rows, limit, ({ createdAt, id }) => ({ timestamp: createdAt, id })));
 }

@@ -10,20 +10,18 @@ import {
 // The badge shows "99+" for any larger count.
 const MAX_UNREAD_COUNT = 100;
 
-/** Returns the new notifications. Skips a deleted user, and a user who has a block with `actorId`. */
-export function insertNotifications(
-  database,
-  { userIds, actorId, type, listingId, applicationId, details = {}, emailDueAt },
-) {
+/** Returns the new notifications. Skips a recipient who is deleted, or has a block with their `actorId`. */
+export function insertNotifications(database, { recipients, type, details = {}, emailDueAt }) {
   return queryRows(
     database,
     sql`
       WITH inserted AS (
         INSERT INTO notifications (user_id, actor_id, type, listing_id, application_id, details, email_due_at)
-        SELECT users.id, ${actorId}, ${type}, ${listingId}, ${applicationId}, ${details}, ${emailDueAt}
-        FROM users
-        WHERE users.id = ANY (${userIds}) AND users.deleted_at IS NULL
-          AND ${buildNotBlockedCondition(sql`users.id`, actorId)}
+        SELECT "userId", "actorId", ${type}, "listingId", "applicationId", ${details}, ${emailDueAt}
+        FROM json_to_recordset(${JSON.stringify(recipients)})
+          AS recipients ("userId" uuid, "actorId" uuid, "listingId" uuid, "applicationId" uuid)
+        WHERE (SELECT deleted_at IS NULL FROM users WHERE id = "userId")
+          AND ${buildNotBlockedCondition(sql`"userId"`, sql`"actorId"`)}
         RETURNING *
       )
       SELECT ${NOTIFICATION_COLUMNS} FROM inserted AS notifications ${NOTIFICATION_JOINS}`,
@@ -40,7 +38,7 @@ export function listNotifications(database, { userId, sortKey, limit }) {
         SELECT * FROM notifications
         WHERE user_id = ${userId} AND ${NOTIFICATION_IS_UNBLOCKED} ${cursorCondition}
         ORDER BY created_at DESC, id DESC
-        LIMIT ${limit}
+        LIMIT ${limit + 1}
       ) AS notifications
       ${NOTIFICATION_JOINS}
       ORDER BY notifications.created_at DESC, notifications.id DESC`,

@@ -18,11 +18,10 @@ function sendNextListingAlerts(dependencies) {
     if (!listing) {
       return false;
     }
+    const userIds = await alertModel.insertSentAlerts(transaction, listing);
     await createNotifications(dependencies, transaction, {
-      userIds: await alertModel.insertSentAlerts(transaction, listing),
       type: 'saved_search_match',
-      actorId: listing.ownerId,
-      listingId: listing.id,
+      recipients: userIds.map((userId) => ({ userId, actorId: listing.ownerId, listingId: listing.id })),
     });
     return true;
   });

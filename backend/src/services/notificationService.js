@@ -2,12 +2,12 @@ import { insertNotifications } from '../models/notificationModel.js';
 import { getEmailDueDate } from '../utils/emailSchedule.js';
 
 /**
- * Stores a notification for each user in the caller's transaction, and publishes them after the commit.
- * `values` is `{ userIds, type, actorId?, listingId?, applicationId?, details? }`.
+ * Stores a notification for each recipient in the caller's transaction, and publishes them after the commit.
+ * Each of `recipients` is `{ userId, actorId?, listingId?, applicationId? }`.
  */
-export async function createNotifications({ eventPublisher }, transaction, values) {
-  const emailDueAt = getEmailDueDate(values.type, new Date());
-  const notifications = await insertNotifications(transaction, { ...values, emailDueAt });
+export async function createNotifications({ eventPublisher }, transaction, { type, details, recipients }) {
+  const emailDueAt = getEmailDueDate(type, new Date());
+  const notifications = await insertNotifications(transaction, { type, details, recipients, emailDueAt });
   transaction.afterCommit(() => {
     for (const notification of notifications) {
       eventPublisher.publishToUser(notification.userId, 'notification.new', notification);
@@ -15,6 +15,6 @@ export async function createNotifications({ eventPublisher }, transaction, value
   });
 }
 
-export function createNotification(dependencies, transaction, { userId, ...values }) {
-  return createNotifications(dependencies, transaction, { ...values, userIds: [userId] });
+export function createNotification(dependencies, transaction, { type, details, ...recipient }) {
+  return createNotifications(dependencies, transaction, { type, details, recipients: [recipient] });
 }

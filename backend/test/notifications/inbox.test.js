@@ -76,10 +76,10 @@ test('a transaction that rolls back leaves no notification', async () => {
 test('createNotifications stores nothing for a user who has a block with the actor', async () => {
   const [actor, blocker, otherUser] = await Promise.all([1, 2, 3].map(() => createAccount(backend)));
   await createBlock(blocker, actor);
-  const values = { userIds: [blocker.id, otherUser.id], actorId: actor.id, type: 'saved_search_match' };
+  const recipients = [blocker, otherUser].map(({ id }) => ({ userId: id, actorId: actor.id }));
 
   await runInTransaction(backend.pool, (transaction) =>
-    createNotifications(backend.dependencies, transaction, values),
+    createNotifications(backend.dependencies, transaction, { type: 'saved_search_match', recipients }),
   );
 
   await getBody(blocker.api.delete(`/blocks/${actor.id}`));
