@@ -9,6 +9,8 @@ import {
   NOTIFICATION_JOINS,
 } from './notificationFragments.js';
 
+const MESSAGE_EMAIL_DUE_AT = sql`first_sent_at + make_interval(mins => ${UNREAD_EMAIL_DELAY_MINUTES})`;
+
 /** Returns `{ userId }` for each user with a notification or a message that is due, the longest due first. */
 export function listActivityRecipients(database, limit) {
   return queryRows(
@@ -18,8 +20,7 @@ export function listActivityRecipients(database, limit) {
       FROM (
         SELECT user_id, email_due_at FROM notifications WHERE type <> ${DAILY_EMAIL_TYPE}
         UNION ALL
-        SELECT user_id, first_sent_at + make_interval(mins => ${UNREAD_EMAIL_DELAY_MINUTES})
-        FROM pending_message_emails
+        SELECT user_id, ${MESSAGE_EMAIL_DUE_AT} FROM pending_message_emails
       ) AS pending_emails
       WHERE email_due_at <= now()
       GROUP BY user_id
@@ -32,7 +33,7 @@ export function listPendingNotifications(database, userId) {
   return queryRows(
     database,
     sql`
-      SELECT ${NOTIFICATION_COLUMNS},
+      SELECT ${NOTIFICATION_COLUMNS}, email_due_at <= now() AS is_due,
         notifications.read_at IS NULL AND ${NOTIFICATION_IS_UNBLOCKED} AS is_deliverable
       FROM notifications ${NOTIFICATION_JOINS}
       WHERE notifications.user_id = ${userId} AND email_due_at IS NOT NULL AND type <> ${DAILY_EMAIL_TYPE}
@@ -46,6 +47,7 @@ export function listPendingConversations(database, userId) {
     database,
     sql`
       SELECT pending.*, ${buildNameColumns({ proId: sql`conversations.pro_id`, recipientId: userId })},
+        ${MESSAGE_EMAIL_DUE_AT} <= now() AS is_due,
         senders.suspended_at IS NULL AND ${buildNotBlockedCondition(userId, sql`senders.id`)} AS is_deliverable
       FROM pending_message_emails AS pending
       JOIN conversations ON conversations.id = pending.conversation_id

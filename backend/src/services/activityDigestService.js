@@ -1,4 +1,3 @@
-import { CATEGORIES_BY_NOTIFICATION_TYPE } from '@chairwell/common/notificationTypes.js';
 import {
   listActivityRecipients,
   listPendingConversations,
@@ -6,33 +5,34 @@ import {
   setEmailedSequenceNumber,
 } from '../models/activityDigestModel.js';
 import { clearEmailDueDates } from '../models/digestModel.js';
-import { formatNotificationText, formatUnreadMessagesText } from '../views/notificationText.js';
-import { processRecipients, sendDigest } from './digestService.js';
+import { buildConversationEntry, buildNotificationEntry } from '../views/digestEmail.js';
+import { canEmailEntry, processRecipients, sendDigest } from './digestService.js';
 
-/** Includes the rows that are not yet due, so that a burst of activity makes one email. */
+async function listPendingEntries(transaction, { id, locale }) {
+  const conversations = await listPendingConversations(transaction, id);
+  const notifications = await listPendingNotifications(transaction, id);
+  return [
+    ...conversations.map((conversation) => buildConversationEntry(conversation, locale)),
+    ...notifications.map((notification) => buildNotificationEntry(notification, locale)),
+  ];
+}
+
+async function markEntriesProcessed(transaction, userId, entries) {
+  for (const entry of entries.filter(({ category }) => category === 'messages')) {
+    await setEmailedSequenceNumber(transaction, userId, entry);
+  }
+  const notifications = entries.filter(({ category }) => category !== 'messages');
+  await clearEmailDueDates(transaction, notifications);
+}
+
 async function sendActivityDigest(dependencies, transaction, recipient) {
-  const conversations = await listPendingConversations(transaction, recipient.id);
-  const notifications = await listPendingNotifications(transaction, recipient.id);
-
-  const messageEntries = conversations
-    .filter((conversation) => conversation.isDeliverable)
-    .map((conversation) => ({
-      category: 'messages',
-      text: formatUnreadMessagesText(conversation, recipient.locale),
-    }));
-  const notificationEntries = notifications
-    .filter((notification) => notification.isDeliverable)
-    .map((notification) => ({
-      category: CATEGORIES_BY_NOTIFICATION_TYPE[notification.type],
-      text: formatNotificationText(notification, recipient.locale),
-    }));
-  const entries = [...messageEntries, ...notificationEntries];
-
+  const pendingEntries = await listPendingEntries(transaction, recipient);
+  const dueEntries = pendingEntries.filter(({ isDue }) => isDue);
+  // An email also includes the entries that are not yet due, so that a burst of activity makes one email.
+  const isEmailDue = dueEntries.some((entry) => canEmailEntry(recipient, entry));
+  const entries = isEmailDue ? pendingEntries : dueEntries;
   if (await sendDigest(dependencies, recipient, { digestName: 'activity', entries })) {
-    for (const conversation of conversations) {
-      await setEmailedSequenceNumber(transaction, recipient.id, conversation);
-    }
-    await clearEmailDueDates(transaction, notifications);
+    await markEntriesProcessed(transaction, recipient.id, entries);
   }
 }
 

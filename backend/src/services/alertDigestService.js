@@ -1,17 +1,16 @@
 import { listAlertRecipients, listDueMatches } from '../models/alertDigestModel.js';
 import { clearEmailDueDates } from '../models/digestModel.js';
-import { formatNotificationText } from '../views/notificationText.js';
 import { processRecipients, sendDigest } from './digestService.js';
 
 async function sendAlertDigest(dependencies, transaction, recipient) {
   const matches = await listDueMatches(transaction, recipient.id);
-  const entries = matches
-    .filter((match) => match.isDeliverable)
-    .map((match) => ({
-      category: 'alerts',
-      text: formatNotificationText(match, recipient.locale),
-      url: `${dependencies.config.publicUrl}/share/listings/${match.listingId}`,
-    }));
+  const entries = matches.map((match) => ({
+    ...match,
+    category: 'alerts',
+    title: match.listingTitle,
+    text: match.businessName,
+    url: `${dependencies.config.publicUrl}/share/listings/${match.listingId}`,
+  }));
   if (await sendDigest(dependencies, recipient, { digestName: 'alerts', entries })) {
     await clearEmailDueDates(transaction, matches);
   }

@@ -1,49 +1,29 @@
 import { isChannelEnabled } from '@chairwell/common/notificationTypes.js';
-import { getTranslator } from '../i18n/index.js';
 import { runInTransaction } from '../models/database.js';
 import { findRecipient, tryLockRecipient } from '../models/digestModel.js';
+import { buildDigestEmail } from '../views/digestEmail.js';
 import { attemptEmailDelivery } from './emailDeliveryService.js';
 import { buildUnsubscribeUrl } from './unsubscribeService.js';
 
 const MAX_RECIPIENTS_PER_RUN = 500;
-const MAX_ENTRIES_PER_EMAIL = 20;
 
-function buildDigestEmail(config, recipient, { digestName, entries }) {
-  const t = getTranslator(recipient.locale, 'notifications');
-  const categories = [...new Set(entries.map((entry) => entry.category))];
-  const unsubscribeUrl = buildUnsubscribeUrl(config, { userId: recipient.id, categories });
-  const omittedCount = entries.length - MAX_ENTRIES_PER_EMAIL;
-  return {
-    to: recipient.email,
-    locale: recipient.locale,
-    subject: t(`subjects.${digestName}`, { count: entries.length }),
-    sections: [
-      ...entries.slice(0, MAX_ENTRIES_PER_EMAIL),
-      {
-        text: omittedCount > 0 ? t('openAppForMore', { omittedCount }) : t('openApp.action'),
-        url: `${config.publicUrl}/open`,
-      },
-      { text: t('unsubscribe.action'), url: unsubscribeUrl },
-    ],
-    headers: {
-      'List-Unsubscribe': `<${unsubscribeUrl}>`,
-      'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
-    },
-  };
+export function canEmailEntry({ isActive, notificationSettings }, { isDeliverable, category }) {
+  return isActive && isDeliverable && isChannelEnabled(notificationSettings, category, 'email');
 }
 
 /**
- * Sends one email with those `entries`, each `{ category, text, url? }`, whose category the recipient has
- * enabled. Returns false if the email must be retried.
+ * Sends one email with those `entries` that can be emailed. Each is `{ category, isDeliverable, title, text,
+ * url? }`. Returns false if the email must be retried.
  */
 export async function sendDigest(dependencies, recipient, { digestName, entries }) {
-  const enabledEntries = entries.filter(({ category }) =>
-    isChannelEnabled(recipient.notificationSettings, category, 'email'),
-  );
-  if (!recipient.isActive || enabledEntries.length === 0) {
+  const { config } = dependencies;
+  const includedEntries = entries.filter((entry) => canEmailEntry(recipient, entry));
+  if (includedEntries.length === 0) {
     return true;
   }
-  const email = buildDigestEmail(dependencies.config, recipient, { digestName, entries: enabledEntries });
+  const categories = [...new Set(includedEntries.map(({ category }) => category))];
+  const unsubscribeUrl = buildUnsubscribeUrl(config, { userId: recipient.id, categories });
+  const email = buildDigestEmail(config, { recipient, digestName, entries: includedEntries, unsubscribeUrl });
   return attemptEmailDelivery(dependencies, email);
 }
 

@@ -163,6 +163,29 @@ describe('grouping', () => {
     );
   });
 
+  test('a due notification brings a newer one into its email', async () => {
+    const account = await createNotifiedAccount();
+    await runDigestJobs(backend, '4 minutes');
+    await createWaitingReminder(account);
+
+    await runDigestJobs(backend, '2 minutes');
+
+    assert.equal(listEmails(account)[0].subject, 'You have 2 updates on Chairwell');
+  });
+
+  test('a read notification does not shorten the delay of a newer one', async () => {
+    const account = await createNotifiedAccount();
+    await getBody(account.api.post('/notifications/read'));
+    await runDigestJobs(backend, '4 minutes');
+    await createWaitingReminder(account);
+
+    await runDigestJobs(backend, '2 minutes');
+    assert.equal(listEmails(account).length, 0);
+
+    await runDigestJobs(backend, '4 minutes');
+    assert.equal(listEmails(account).length, 1);
+  });
+
   test('a second run sends nothing again', async () => {
     const { owner } = await createOwnerWithActivity();
     await runDigestJobs(backend);

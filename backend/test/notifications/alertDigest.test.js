@@ -47,10 +47,10 @@ test('a match links to the share page of its listing', async () => {
 
   await runDigestJobs(backend, '24 hours');
 
-  const [firstLine] = backend.inbox.listMessages(account.email)[0].text.split('\n');
+  const [firstEntry] = backend.inbox.listMessages(account.email)[0].text.split('\n\n');
   assert.equal(
-    firstLine,
-    `Senior hairstylist at Juniper Salon: https://chairwell.test/share/listings/${listing.id}`,
+    firstEntry,
+    `Senior hairstylist\nJuniper Salon: https://chairwell.test/share/listings/${listing.id}`,
   );
 });
 

@@ -37,16 +37,18 @@ test('concurrent runs send one email', async () => {
   assert.equal(inbox.listMessages(account.email).length, 1);
 });
 
-for (const [responseCode, outcome, expectedCount] of [
-  [450, 'retried', 1],
-  [550, 'not retried', 0],
+for (const [command, responseCode, outcome, expectedCount] of [
+  ['RCPT TO', 450, 'retried', 1],
+  ['RCPT TO', 550, 'not retried', 0],
+  ['DATA', 451, 'retried', 1],
+  ['DATA', 554, 'not retried', 0],
 ]) {
-  test(`a recipient rejected with ${responseCode} is ${outcome}, and does not delay the next`, async (context) => {
+  test(`an email rejected at ${command} with ${responseCode} is ${outcome}, and does not delay the next`, async (context) => {
     const [rejectedAccount, nextAccount] = [await createAccount(backend), await createAccount(backend)];
     await createWaitingReminder(rejectedAccount);
     await runDigestJobs(backend, '1 minute');
     await createWaitingReminder(nextAccount);
-    const rejection = Object.assign(new Error('recipient rejected'), { command: 'RCPT TO', responseCode });
+    const rejection = Object.assign(new Error('email rejected'), { command, responseCode });
     const { mock } = context.mock.method(backend.dependencies.mailer, 'sendMail');
     mock.mockImplementationOnce(() => Promise.reject(rejection));
 
