@@ -14,6 +14,8 @@ export const files = {
     return reader.result;
   },
 
+  resolveDocumentUri: (storedUri) => storedUri,
+
   deleteFile: async () => {},
 
   deleteAccountFiles: async () => {},

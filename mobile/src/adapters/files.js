@@ -40,6 +40,10 @@ export const files = {
     return destination.uri;
   },
 
+  /** Returns the current URI of a `copyToDocuments` copy. An iOS app update moves the document directory. */
+  resolveDocumentUri: (storedUri) =>
+    new File(Paths.document, UPLOAD_DIRECTORY_NAME, Paths.basename(storedUri)).uri,
+
   deleteFile: async (uri) => deleteEntry(new File(uri)),
 
   async deleteAccountFiles() {

@@ -34,6 +34,13 @@ test('copyToDocuments makes a copy that outlives the cached file', async () => {
   expect(await new File(uri).text()).toBe('contents');
 });
 
+test('resolveDocumentUri finds a copy after the document directory moves', async () => {
+  const uri = await files.copyToDocuments(writeCacheFile('fade.jpg').uri);
+  const storedUri = `file:///previous-container/PendingUploads/${new File(uri).name}`;
+
+  expect(files.resolveDocumentUri(storedUri)).toBe(uri);
+});
+
 test('deleteFile accepts a file that is already deleted', async () => {
   const file = writeCacheFile('fade.jpg');
 

@@ -8,6 +8,7 @@ export function createFiles() {
       return new File([Buffer.from(base64, 'base64')], name, { type: mimeType });
     }),
     copyToDocuments: jest.fn(async (uri) => uri),
+    resolveDocumentUri: jest.fn((storedUri) => storedUri),
     deleteFile: jest.fn(async () => {}),
     deleteAccountFiles: jest.fn(async () => {}),
     shareTextFile: jest.fn(async () => {}),
