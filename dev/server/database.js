@@ -1,6 +1,5 @@
-import { createLogger } from '@chairwell/backend/src/config/logger.js';
 import { applyMigrations } from '@chairwell/backend/src/config/migrations.js';
-import { createPool } from '@chairwell/backend/src/config/pool.js';
+import { runWithPool } from '@chairwell/backend/src/config/pool.js';
 import { importGazetteer } from '@chairwell/backend/src/gazetteer/importGazetteer.js';
 import pg from 'pg';
 import { describeDatabaseError } from './databaseErrors.js';
@@ -41,16 +40,6 @@ export function dropDatabase(databaseUrl) {
   return runOnServer(databaseUrl, (client, databaseName) =>
     client.query(`DROP DATABASE ${pg.escapeIdentifier(databaseName)}`),
   );
-}
-
-export async function runWithPool(databaseUrl, operation) {
-  const config = { databaseUrl, databasePoolSize: 2, logLevel: 'silent' };
-  const pool = createPool(config, createLogger(config));
-  try {
-    return await operation(pool);
-  } finally {
-    await pool.end();
-  }
 }
 
 export async function prepareDatabase(databaseUrl) {

@@ -1,6 +1,7 @@
 import { rm } from 'node:fs/promises';
+import { runWithPool } from '@chairwell/backend/src/config/pool.js';
 import { TEST_LOGINS } from '../seed/testLogins.js';
-import { createDatabaseIfMissing, dropDatabase, runWithPool } from './database.js';
+import { createDatabaseIfMissing, dropDatabase } from './database.js';
 import { startDevBackend } from './devBackend.js';
 import { getDatabaseUrl, MEDIA_DIRECTORY } from './settings.js';
 

@@ -1,5 +1,6 @@
 import os from 'node:os';
 import pg from 'pg';
+import { createLogger } from './logger.js';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -35,4 +36,14 @@ export function createPool(config, logger) {
   // A checked-out client emits `error` on itself, and without a listener that terminates the process.
   pool.on('connect', (client) => client.on('error', logConnectionError));
   return pool;
+}
+
+/** Calls `operation` with a small pool for `databaseUrl`, and closes the pool afterwards. */
+export async function runWithPool(databaseUrl, operation) {
+  const pool = createPool({ databaseUrl, databasePoolSize: 2 }, createLogger({ logLevel: 'silent' }));
+  try {
+    return await operation(pool);
+  } finally {
+    await pool.end();
+  }
 }

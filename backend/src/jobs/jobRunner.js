@@ -34,16 +34,20 @@ export async function startJobRunner(dependencies) {
   let isStopping = false;
 
   async function launchWorker() {
-    worker = await startWorker(dependencies);
-    worker.promise.then(scheduleRestart, scheduleRestart);
+    try {
+      worker = await startWorker(dependencies);
+      worker.promise.then(scheduleRestart, scheduleRestart);
+    } catch (error) {
+      scheduleRestart(error);
+    }
   }
 
-  function scheduleRestart() {
+  function scheduleRestart(error) {
     worker = null;
     if (!isStopping) {
-      dependencies.logger.warn(`job worker stopped; restarting in ${RESTART_DELAY_MS} ms`);
+      dependencies.logger.warn({ reason: error?.message }, `job worker restarts in ${RESTART_DELAY_MS} ms`);
       restartTimer = setTimeout(() => {
-        restart = launchWorker().catch(scheduleRestart);
+        restart = launchWorker();
       }, RESTART_DELAY_MS);
     }
   }

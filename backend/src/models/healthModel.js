@@ -1,6 +1,12 @@
 import sql from 'sql-template-tag';
-import { executeStatement } from './database.js';
+import { queryRow } from './database.js';
 
-export function pingDatabase(database) {
-  return executeStatement(database, sql`SELECT 1`);
+export async function isMigrationApplied(database, migrationName) {
+  const { hasTable } = await queryRow(
+    database,
+    sql`SELECT to_regclass('migrations') IS NOT NULL AS has_table`,
+  );
+  return (
+    hasTable && (await queryRow(database, sql`SELECT FROM migrations WHERE name = ${migrationName}`)) !== null
+  );
 }

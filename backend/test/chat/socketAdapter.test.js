@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { createInquiry, sendMessage } from '../factories/chatFactory.js';
 import { emitMessage, recordEvents } from '../support/chatSocket.js';
 import { startTestBackend } from '../support/testBackend.js';
-import { runWithPool } from '../support/testDatabase.js';
+import { runWithAdminPool } from '../support/testDatabase.js';
 import { connectSocket, waitForEvent } from '../support/testSocket.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -25,7 +25,7 @@ async function startCluster(context) {
 /** Making the database unavailable also drops its open connections. */
 function setDatabaseAvailable(server, isAvailable) {
   const databaseName = new URL(server.dependencies.config.databaseUrl).pathname.slice(1);
-  return runWithPool('postgres', async (pool) => {
+  return runWithAdminPool(async (pool) => {
     await pool.query(`ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS ${isAvailable}`);
     if (!isAvailable) {
       await pool.query('SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1', [

@@ -34,10 +34,15 @@ export async function startCluster() {
     MEDIA_DIRECTORY: mediaVolume.directory,
     JOB_CONCURRENCY: '3',
   };
-  const servers = await Promise.all([
-    startServerProcess({ environment }),
-    startServerProcess({ environment }),
-  ]);
+  const servers = [];
+
+  async function addServer() {
+    const server = await startServerProcess({ environment });
+    servers.push(server);
+    return server;
+  }
+
+  await Promise.all([addServer(), addServer()]);
   const pool = createPool({ databaseUrl: database.url }, createLogger({ logLevel: 'silent' }));
 
   return {
@@ -45,6 +50,7 @@ export async function startCluster() {
     pool,
     inbox,
     servers,
+    addServer,
     databaseProxy,
     smtpProxy,
     mediaVolume,

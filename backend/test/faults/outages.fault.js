@@ -99,6 +99,20 @@ test(
   },
 );
 
+test(
+  'a server that starts during a database outage becomes ready after it',
+  TEST_OPTIONS,
+  async (context) => {
+    const cluster = await setUpCluster(context);
+    cluster.databaseProxy.setAvailable(false);
+    const server = await cluster.addServer();
+
+    cluster.databaseProxy.setAvailable(true);
+
+    assert.equal((await fetch(`${server.url}/ready`)).status, 200);
+  },
+);
+
 test('SIGTERM stops a server with exit code 0 while a socket is connected', TEST_OPTIONS, async (context) => {
   const cluster = await setUpCluster(context);
   await connectSocket(await createAccount(cluster));

@@ -1,29 +1,21 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { createLogger } from '../../src/config/logger.js';
 import { applyMigrations, MIGRATIONS_DIRECTORY } from '../../src/config/migrations.js';
-import { createPool } from '../../src/config/pool.js';
+import { runWithPool } from '../../src/config/pool.js';
 import { getLocalDatabaseUrl } from './localServerUrl.js';
 
 // Tests use only the server and role in DATABASE_URL, never the database that it names.
 const SERVER_URL = process.env.DATABASE_URL ?? getLocalDatabaseUrl('postgres');
 
-export function getDatabaseUrl(databaseName) {
+function getDatabaseUrl(databaseName) {
   const url = new URL(SERVER_URL);
   url.pathname = `/${databaseName}`;
   return url.href;
 }
 
-/** Calls `operation` with a pool for `databaseName`, and closes the pool afterwards. */
-export async function runWithPool(databaseName, operation) {
-  const config = { databaseUrl: getDatabaseUrl(databaseName), databasePoolSize: 2, logLevel: 'silent' };
-  const pool = createPool(config, createLogger(config));
-  try {
-    return await operation(pool);
-  } finally {
-    await pool.end();
-  }
+export function runWithAdminPool(operation) {
+  return runWithPool(getDatabaseUrl('postgres'), operation);
 }
 
 function hashMigrations() {
@@ -39,7 +31,7 @@ async function buildTemplate(adminClient, templateName, populateDatabase) {
   const partialName = `${templateName}_partial`;
   await adminClient.query(`DROP DATABASE IF EXISTS ${partialName}`);
   await adminClient.query(`CREATE DATABASE ${partialName} TEMPLATE template0 ENCODING 'UTF8'`);
-  await runWithPool(partialName, async (pool) => {
+  await runWithPool(getDatabaseUrl(partialName), async (pool) => {
     await applyMigrations(pool);
     await populateDatabase?.(pool);
   });
@@ -69,13 +61,13 @@ async function ensureTemplate(adminPool, { name, populateDatabase }) {
  */
 export async function createTestDatabase(template = { name: 'empty' }) {
   const name = `chairwell_test_${randomUUID().replaceAll('-', '')}`;
-  await runWithPool('postgres', async (pool) => {
+  await runWithAdminPool(async (pool) => {
     const templateName = await ensureTemplate(pool, template);
     await pool.query(`CREATE DATABASE ${name} TEMPLATE ${templateName}`);
   });
   return {
     name,
     url: getDatabaseUrl(name),
-    drop: () => runWithPool('postgres', (pool) => pool.query(`DROP DATABASE ${name}`)),
+    drop: () => runWithAdminPool((pool) => pool.query(`DROP DATABASE ${name}`)),
   };
 }
