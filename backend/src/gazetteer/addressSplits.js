@@ -4,7 +4,7 @@ import { findAreaCodesByPrefix, isRegionInAreas } from './areas.js';
 const MAX_NAME_WORDS = 6;
 
 /** Returns the suffixes of `tokens` that follow the last comma, longest first. */
-function listSuffixes(tokens) {
+export function listSuffixes(tokens) {
   const segment = tokens.filter((token) => token.segmentIndex === tokens.at(-1).segmentIndex);
   return segment.map((token, index) => segment.slice(index)).slice(-MAX_NAME_WORDS);
 }

@@ -9,6 +9,7 @@ const STREET_TYPES = buildWordSet(`
   hwy lane ln loop parkway pkwy pl place plaza rd road sq square st street ter terrace trail trl way`);
 const UNIT_TYPES = buildWordSet('apartment apt bldg box building floor room ste studio suite unit');
 const DIRECTIONS = buildWordSet('n s e w ne nw se sw north south east west');
+const VICINITY_WORDS = buildWordSet('area downtown greater metro midtown near uptown');
 
 export function isStreetType({ word }) {
   return STREET_TYPES.has(word);
@@ -16,6 +17,10 @@ export function isStreetType({ word }) {
 
 export function isUnitType({ word }) {
   return UNIT_TYPES.has(word);
+}
+
+export function isVicinityWord({ word }) {
+  return VICINITY_WORDS.has(word);
 }
 
 export function hasDigit({ word }) {

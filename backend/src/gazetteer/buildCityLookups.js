@@ -1,13 +1,21 @@
-import { listAreaSplits, listCityNames } from './addressSplits.js';
-import { isStreetType, isUnitType, joinWords } from './addressWords.js';
+import { listAreaSplits, listCityNames, listSuffixes } from './addressSplits.js';
+import {
+  hasDigit,
+  isProperName,
+  isStreetType,
+  isUnitType,
+  isVicinityWord,
+  joinWords,
+} from './addressWords.js';
 import { findAreaCodesByPrefix, findMajorAreaCodes, getCountryCode, isRegionInAreas } from './areas.js';
+import { expandCityName } from './expandCityName.js';
 
 const MIN_FUZZY_LENGTH = 4;
 const LARGE_CITY_POPULATION = 75_000;
 const METROPOLIS_POPULATION = 500_000;
 
 function buildLookup(cityTokens, options) {
-  return { name: joinWords(cityTokens), offset: cityTokens[0].offset, ...options };
+  return { name: expandCityName(joinWords(cityTokens)), offset: cityTokens[0].offset, ...options };
 }
 
 function isStateInAreas(tokens, areaCodes) {
@@ -54,11 +62,7 @@ function buildFuzzyLookups(lookups) {
     .map((lookup) => ({ ...lookup, matchType: 'fuzzy' }));
 }
 
-/**
- * Returns the ways to find a city in `tokens`, most plausible first. Each is `{ name, offset, matchType,
- * minPopulation, areaCodes? }`, where `offset` is the name's index in the typed text.
- */
-export function buildCityLookups(tokens) {
+function buildNameLookups(tokens) {
   if (isMajorArea(joinWords(tokens))) {
     return [buildWorldwideLookup(tokens)];
   }
@@ -66,7 +70,7 @@ export function buildCityLookups(tokens) {
   const majorAreaLookups = buildAreaLookups(tokens, findMajorAreaCodes);
   const endsInStreetType = tokens.slice(-1).some(isStreetType);
   const lookups = new Set([
-    ...worldwideLookups.filter(({ name }) => name === joinWords(tokens)),
+    ...worldwideLookups.filter(({ offset }) => offset === tokens[0].offset),
     ...majorAreaLookups,
     ...(endsInStreetType ? [] : buildAreaLookups(tokens, findAreaCodesByPrefix)),
     ...buildFuzzyLookups(majorAreaLookups),
@@ -74,4 +78,33 @@ export function buildCityLookups(tokens) {
     ...buildFuzzyLookups(worldwideLookups),
   ]);
   return [...lookups];
+}
+
+/** A district or a shop can precede a large city without a comma: "Deep Ellum Dallas TX", "Shoreditch London". */
+function buildDistrictLookups(tokens) {
+  // In "123 Sam Houston", the house number shows that the words are a street.
+  if (tokens.some(hasDigit)) {
+    return [];
+  }
+  const areaSplits = listAreaSplits(tokens, findMajorAreaCodes);
+  const splits = areaSplits.length > 0 ? areaSplits : [{ remainingTokens: tokens }];
+  const options = { matchType: 'exact', minPopulation: LARGE_CITY_POPULATION };
+  return splits.flatMap(({ remainingTokens, areaCodes }) =>
+    listSuffixes(remainingTokens)
+      .filter((cityTokens) => cityTokens.some(isProperName))
+      .map((cityTokens) => buildLookup(cityTokens, { ...options, areaCodes })),
+  );
+}
+
+/**
+ * Returns the ways to find a city in `tokens`, most plausible first. Each is `{ name, offset, matchType,
+ * minPopulation, areaCodes? }`, where `offset` is the name's index in the typed text.
+ */
+export function buildCityLookups(tokens) {
+  const nameTokens = tokens.filter((token) => !isVicinityWord(token));
+  return [
+    ...buildNameLookups(tokens),
+    ...(nameTokens.length < tokens.length ? buildNameLookups(nameTokens) : []),
+    ...buildDistrictLookups(nameTokens),
+  ];
 }

@@ -37,7 +37,7 @@ function buildPrefixMatches(name) {
 }
 
 function buildFuzzyMatches(name) {
-  const maxEditCount = name.length < 6 ? 1 : 2;
+  const maxEditCount = name.split(' ').every((word) => word.length < 6) ? 1 : 2;
   return sql`
     SELECT city_id, -3 * edit_count AS bonus
     FROM (

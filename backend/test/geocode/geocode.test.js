@@ -57,6 +57,34 @@ describe('city names', () => {
   ]);
 });
 
+describe('abbreviations', () => {
+  testFirstResults('label', [
+    ['Sydney NSW', 'Sydney, New South Wales'],
+    ['1 George St, Sydney NSW 2000, Australia', 'Sydney, New South Wales'],
+    ['Brisbane QLD', 'Brisbane, Queensland'],
+    ['Monterrey, N.L.', 'Monterrey, Nuevo León'],
+    ['Vancouver WA', 'Vancouver, WA'],
+    ['Perth WA', 'Perth, Western Australia'],
+    ['N Las Vegas', 'North Las Vegas, NV'],
+    ['DC', 'Washington, DC'],
+    ['ATX', 'Austin, TX'],
+  ]);
+});
+
+describe('districts and vicinities', () => {
+  testFirstResults('label', [
+    ['Downtown Austin', 'Austin, TX'],
+    ['Downtown LA', 'Los Angeles, CA'],
+    ['Austin area', 'Austin, TX'],
+    ['South Tampa', 'Tampa, FL'],
+    ['Deep Ellum Dallas TX', 'Dallas, TX'],
+    ['Shoreditch London', 'London, England'],
+    ['TP. Hồ Chí Minh', 'Ho Chi Minh City, Vietnam'],
+    ['Greater Sudbury', 'Greater Sudbury, ON'],
+    ['North Hollywood', 'North Hollywood, CA'],
+  ]);
+});
+
 describe('misspellings', () => {
   testFirstResults('label', [
     ['Huston TX', 'Houston, TX'],
@@ -122,6 +150,12 @@ describe('text that names no city', () => {
     'West Virginia',
     'North Carolina',
     'New Mexico',
+    'Upstate New York',
+    'Eastern Washington',
+    'Downtown',
+    'North Lamar',
+    'West Main',
+    '123 Sam Houston',
     'Main Street',
     'Main St',
     'Broadway',
