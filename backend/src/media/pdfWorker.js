@@ -3,11 +3,17 @@ import { getResolvedPDFJS } from 'unpdf';
 
 const { getDocument, VerbosityLevel } = await getResolvedPDFJS();
 
+/** A linearized or incrementally saved PDF has several end markers, so one must follow the last object. */
+function isPdfTruncated(bytes) {
+  const lastObjectOffset = Math.max(bytes.lastIndexOf(' 0 obj'), bytes.lastIndexOf('endobj'));
+  return bytes.lastIndexOf('%%EOF') <= lastObjectOffset;
+}
+
 /** Returns `{ name, message }` of the error that prevents opening the PDF, or null. */
 export default async function findPdfError({ filePath }) {
   const bytes = await readFile(filePath);
-  // PDF.js repairs a truncated file, and a linearized file has an extra end marker near its start.
-  if (bytes.lastIndexOf('%%EOF') <= bytes.lastIndexOf('endobj')) {
+  // PDF.js opens a truncated file without an error.
+  if (isPdfTruncated(bytes)) {
     return { name: 'TruncatedFile', message: 'no %%EOF marker follows the last object' };
   }
   const loadingTask = getDocument({

@@ -31,15 +31,21 @@ async function detectFormat(filePath, kind) {
   return format;
 }
 
+function assertFileSize(format, sizeBytes) {
+  const violation = findSizeViolation(format, sizeBytes);
+  if (violation) {
+    throw new ApiError(413, violation.code, violation.message, { details: violation.details });
+  }
+}
+
 /** Validates `file`, which is `{ path, size }`. Returns the `{ mime, contentsBySize }` to store. */
 export async function processUpload(file, kind) {
   if (file.size === 0) {
     throw new ApiError(415, 'file_empty', 'file is empty');
   }
+  // A file that exceeds the highest limit of `kind` is a 413 whatever its contents.
+  assertFileSize(MEDIA_KIND_RULES[kind].formats.includes('pdf') ? 'pdf' : 'image', file.size);
   const format = await detectFormat(file.path, kind);
-  const violation = findSizeViolation(format, file.size);
-  if (violation) {
-    throw new ApiError(413, violation.code, violation.message, { details: violation.details });
-  }
+  assertFileSize(format, file.size);
   return limitConcurrency(FORMATS[format].processFile, file.path);
 }

@@ -8,10 +8,11 @@ import { lockUserWithRole } from './roleService.js';
 import { assertPublicText } from './textScreeningService.js';
 
 export async function saveProfile(dependencies, userId, values) {
-  const { displayName, bio, primaryProfession, professions, lat, lng } = values;
+  const { displayName, bio, primaryProfession, professions, licenses, lat, lng } = values;
   const hasCustomProfession = [primaryProfession, ...professions].includes('other');
   const customProfessionLabel = (hasCustomProfession && values.customProfessionLabel) || null;
-  assertPublicText({ displayName, bio, customProfessionLabel });
+  const licenseText = licenses.flatMap(({ type, issuingRegion }) => [type, issuingRegion]).join('\n');
+  assertPublicText({ displayName, bio, customProfessionLabel, licenses: licenseText });
   const cityLabel = (await reverseGeocode(dependencies, { lat, lng }))?.label ?? '';
   const placeLabel = values.placeLabel || cityLabel;
 

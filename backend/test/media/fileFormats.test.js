@@ -171,6 +171,20 @@ describe('refused files', () => {
       413,
       'image_too_large',
     ],
+    [
+      'an image over 10 MB as a certification',
+      'certification',
+      padToSize(jpeg, 11 * BYTES_PER_MEGABYTE),
+      413,
+      'image_too_large',
+    ],
+    [
+      '11 MB of unknown data as a photo',
+      'portfolio',
+      Buffer.alloc(11 * BYTES_PER_MEGABYTE),
+      413,
+      'image_too_large',
+    ],
     ['a 20 MB image', 'portfolio', padToSize(jpeg, 20 * BYTES_PER_MEGABYTE), 413, 'file_too_large'],
     [
       'a PDF one byte over 15 MB',
@@ -213,6 +227,13 @@ describe('refused files', () => {
     ],
     ['a truncated HEIC', 'portfolio', truncateContents(heic), 415, 'file_damaged'],
     ['a truncated PDF', 'resume', truncateContents(pdf), 415, 'file_damaged'],
+    [
+      'a PDF that ends inside an incremental update',
+      'resume',
+      Buffer.concat([pdf, Buffer.from('20 0 obj\n<< /Length 900 >>\nstream\n')]),
+      415,
+      'file_damaged',
+    ],
     ['a PDF without pages', 'resume', Buffer.from('%PDF-1.7\n%%EOF\n'), 415, 'file_damaged'],
     [
       'a PDF that needs a password',

@@ -85,6 +85,7 @@ describe('PUT /me/profile', () => {
     ['radiusKm', 201, 'too_big'],
     ['licenses', [{ type: 'Barber' }], 'required'],
     ['licenses', [{ type: 'Barber', issuingRegion: 'Texas', expiresOn: '2030-02-30' }], 'invalid'],
+    ['licenses', [{ type: 'wetback', issuingRegion: 'Texas' }], 'offensive_language'],
     ['spokenLanguages', ['English'], 'invalid'],
   ];
   for (const [fieldName, value, expectedCode] of invalidFields) {
