@@ -1,5 +1,6 @@
 export const AUTH_SCREENS = [
   { name: 'welcome', accountName: 'signedOut', path: '/welcome' },
+  { name: 'language', accountName: 'signedOut', path: '/welcome', steps: [/English|Español|Tiếng Việt/] },
   { name: 'create-account', accountName: 'signedOut', path: '/create-account' },
   { name: 'forgot-password', accountName: 'signedOut', path: '/forgot-password', steps: ['auth:sendCode'] },
   {

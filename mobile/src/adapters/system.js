@@ -1,6 +1,15 @@
-import { Appearance, Linking, Platform, Share } from 'react-native';
+import { Appearance, BackHandler, Linking, Platform, Share } from 'react-native';
 
 export const system = {
+  /** Android's back button calls only the latest `listener`. Returns a function that removes it. */
+  addBackListener(listener) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
+    });
+    return () => subscription.remove();
+  },
+
   openSettings: () => Linking.openSettings(),
 
   /** Applies `theme` to native views, such as the keyboard and the pickers. */

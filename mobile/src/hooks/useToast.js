@@ -3,11 +3,8 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { translateError } from '../i18n/errorMessages';
 
-// A sheet that closes with the action unmounts its own ToastHost; the delay lets the host below take the toast.
-const TOAST_DELAY_MS = 100;
-
 function showToast(type, message) {
-  setTimeout(() => Toast.show({ type, text1: message }), TOAST_DELAY_MS);
+  Toast.show({ type, text1: message });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

@@ -1,4 +1,5 @@
 export { colorSchemes, tones } from './colors';
+export { durations } from './durations';
 export { radius } from './radius';
 export { shadows } from './shadows';
 export { MIN_TOUCH_SIZE, spacing } from './spacing';

@@ -6,6 +6,8 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { DatePicker } from '../../src/adapters/DatePicker';
 import { secureStorage } from '../../src/adapters/secureStorage';
 import { system } from '../../src/adapters/system';
+import { ModalHost } from '../../src/components/ui/ModalHost';
+import { ServicesContext } from '../../src/context/ServicesContext';
 import { ThemeContext } from '../../src/context/ThemeContext';
 import { createI18n } from '../../src/i18n/createI18n';
 import { colorSchemes } from '../../src/theme';
@@ -53,7 +55,11 @@ describe('DatePicker', () => {
       <SafeAreaInsetsContext value={{ top: 0, bottom: 0 }}>
         <I18nextProvider i18n={createI18n('en')}>
           <ThemeContext value={{ colorScheme: 'dark', colors: colorSchemes.dark }}>
-            <DatePicker mode="date" value={minimumDate} minimumDate={minimumDate} onConfirm={onConfirm} />
+            <ServicesContext value={{ adapters: { system } }}>
+              <ModalHost>
+                <DatePicker mode="date" value={minimumDate} minimumDate={minimumDate} onConfirm={onConfirm} />
+              </ModalHost>
+            </ServicesContext>
           </ThemeContext>
         </I18nextProvider>
       </SafeAreaInsetsContext>,

@@ -2,6 +2,7 @@ import { DatePicker } from './adapters/DatePicker';
 import { createFiles } from './adapters/files';
 import { createLocalNotifications } from './adapters/localNotifications';
 import { PdfViewer } from './adapters/PdfViewer';
+import { createSystem } from './adapters/system';
 import { TileMap } from './adapters/TileMap';
 
 function createSecureStorage() {
@@ -22,6 +23,6 @@ export function createTestAdapters() {
     files: createFiles(),
     localNotifications: createLocalNotifications(),
     secureStorage: createSecureStorage(),
-    system: { openSettings: jest.fn(), setColorScheme: jest.fn(), shareLink: jest.fn() },
+    system: createSystem(),
   };
 }

@@ -1,9 +1,12 @@
 import { Stack } from 'expo-router';
+import { ModalHost } from '../../components/ui/ModalHost';
 
 export default function AuthLayout() {
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="welcome" />
-    </Stack>
+    <ModalHost>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="welcome" />
+      </Stack>
+    </ModalHost>
   );
 }

@@ -1,15 +1,16 @@
 import { Stack } from 'expo-router';
 import { NotificationObserver } from '../../components/notification/NotificationObserver';
+import { ModalHost } from '../../components/ui/ModalHost';
 import { useSession } from '../../hooks/useSession';
 
 export default function MainLayout() {
   const { user } = useSession();
-  // Screens in this group assume a user, so they unmount in the same render that signs out.
+  // Screens and modals in this group assume a user, so they unmount in the same render that signs out.
   if (!user) {
     return null;
   }
   return (
-    <>
+    <ModalHost>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={user.role === 'pro'}>
           <Stack.Screen name="(pro)" />
@@ -19,6 +20,6 @@ export default function MainLayout() {
         </Stack.Protected>
       </Stack>
       <NotificationObserver />
-    </>
+    </ModalHost>
   );
 }

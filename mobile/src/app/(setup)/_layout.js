@@ -1,14 +1,17 @@
 import { Stack } from 'expo-router';
+import { ModalHost } from '../../components/ui/ModalHost';
 import { useSession } from '../../hooks/useSession';
 
 export default function SetupLayout() {
   const { user } = useSession();
-  // Screens in this group assume a user, so they unmount in the same render that signs out.
+  // Screens and modals in this group assume a user, so they unmount in the same render that signs out.
   return (
     user && (
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="role-choice" />
-      </Stack>
+      <ModalHost>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="role-choice" />
+        </Stack>
+      </ModalHost>
     )
   );
 }

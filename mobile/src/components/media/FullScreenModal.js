@@ -1,13 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeContext } from '../../context/ThemeContext';
 import { colorSchemes } from '../../theme';
 import { Header } from '../ui/Header';
 import { IconButton } from '../ui/IconButton';
-import { ToastHost } from '../ui/ToastHost';
+import { Modal } from '../ui/Modal';
 
 const DARK_THEME = { colors: colorSchemes.dark, colorScheme: 'dark' };
 
@@ -16,25 +15,17 @@ export function FullScreenModal({ title, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      transparent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Modal label={title} onClose={onClose}>
       <ThemeContext value={DARK_THEME}>
         <StatusBar style="light" />
-        {/* On Android, a Modal is outside the app's gesture root. */}
-        <GestureHandlerRootView style={[styles.root, { paddingBottom: insets.bottom }]}>
+        <View style={[styles.root, { paddingBottom: insets.bottom }]}>
           <Header
             title={title}
             hasBackButton={false}
             actions={<IconButton icon="close" label={t('actions.close')} onPress={onClose} />}
           />
           {children}
-        </GestureHandlerRootView>
-        <ToastHost />
+        </View>
       </ThemeContext>
     </Modal>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '../../theme';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -19,9 +20,10 @@ export function ConfirmDialog({
   children,
 }) {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onCancel} style={styles.overlay}>
-      <Card style={styles.dialog}>
+      <Card style={[styles.dialog, { marginBottom: insets.bottom }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Text variant="title" role="heading">
             {title}

@@ -1,33 +1,27 @@
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ScrollContext } from '../../context/ScrollContext';
 import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../theme';
-import { ToastHost } from './ToastHost';
+import { Modal } from './Modal';
 
-/**
- * The modal layer under Sheet and ConfirmDialog, which is open while it is mounted. iOS presents one modal per
- * parent, so an overlay that opens above another must be rendered as its child.
- */
+/** The scrim under Sheet and ConfirmDialog. It keeps `children` above the keyboard. */
 export function Overlay({ label, onClose, style, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.scrim }]}>
+    <Modal label={label} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom safe area, which `children` already keep clear.
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.fill, { backgroundColor: colors.scrim }]}
+      >
         <View style={[styles.fill, { paddingTop: insets.top + spacing.xxl }, style]}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <ScrollContext value={null}>{children}</ScrollContext>
+          <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+          {children}
         </View>
       </KeyboardAvoidingView>
-      <ToastHost />
     </Modal>
   );
 }

@@ -1,43 +1,44 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
-import { radius, spacing } from '../../theme';
+import { useSheetMotion } from '../../hooks/useSheetMotion';
+import { durations, radius, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
-
-const SLIDE_DISTANCE = 160;
-const SLIDE_DURATION_MS = 180;
 
 /** A bottom sheet, open while it is mounted. `children` scroll, and `actions` are pinned below them. */
 export function Sheet({ title, onClose, actions, isFullHeight, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
-
-  useEffect(() => {
-    Animated.timing(translateY, { toValue: 0, duration: SLIDE_DURATION_MS, useNativeDriver: true }).start();
-  }, [translateY]);
-
+  const { dragGesture, motionStyle } = useSheetMotion(onClose);
   return (
     <Overlay label={title} onClose={onClose} style={styles.overlay}>
       <Animated.View
+        exiting={SlideOutDown.duration(durations.short)}
         style={[
           styles.panel,
           isFullHeight && styles.fill,
-          { backgroundColor: colors.surface, paddingBottom: insets.bottom, transform: [{ translateY }] },
+          { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+          motionStyle,
         ]}
       >
-        <Row style={styles.header}>
-          <Text variant="heading" role="heading" style={styles.fill}>
-            {title}
-          </Text>
-          <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
-        </Row>
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <View style={[styles.handle, { backgroundColor: colors.outline }]} />
+            <Row style={styles.header}>
+              <Text variant="heading" role="heading" style={styles.fill}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('actions.close')} onPress={() => onClose()} />
+            </Row>
+          </View>
+        </GestureDetector>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
@@ -55,7 +56,15 @@ const styles = StyleSheet.create({
   overlay: { justifyContent: 'flex-end' },
   panel: { flexShrink: 1, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
   fill: { flex: 1 },
-  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    marginTop: spacing.sm,
+    borderRadius: radius.full,
+    opacity: 0.5,
+  },
+  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   actions: {
     paddingHorizontal: spacing.lg,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useInputText } from '../../hooks/useInputText';
 import { radius, spacing, typography } from '../../theme';
 import { Field } from './Field';
 import { Icon } from './Icon';
@@ -15,14 +16,21 @@ export function TextField({
   trailing,
   characterLimit,
   value,
+  onChangeText,
   onBlur,
   style,
   ...inputProps
 }) {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const [text, setText] = useInputText(value);
   const validBorderColor = isFocused ? colors.accent : colors.outline;
   const borderColor = errorMessage ? colors.error : validBorderColor;
+
+  function handleChangeText(nextText) {
+    setText(nextText);
+    onChangeText(nextText);
+  }
 
   function handleBlur() {
     setIsFocused(false);
@@ -41,7 +49,8 @@ export function TextField({
         {icon && <Icon name={icon} />}
         <TextInput
           aria-label={label}
-          value={value}
+          value={text}
+          onChangeText={handleChangeText}
           placeholderTextColor={colors.placeholder}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}

@@ -21,7 +21,6 @@ function renderToast({ type, text1, isVisible }) {
 
 const TOAST_CONFIG = { success: renderToast, error: renderToast };
 
-/** A native Modal covers the root host, so each Modal mounts its own; the latest one shows the toast. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
