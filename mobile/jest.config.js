@@ -19,6 +19,13 @@ function buildProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     // The React Native build of axios needs XMLHttpRequest, which Jest's environment lacks.
     moduleNameMapper: { '^axios$': require.resolve('axios') },
+    // As in Metro, React Compiler transforms the app's source and no dependency.
+    transform: {
+      '/mobile/src/.+\\.js$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
       '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
