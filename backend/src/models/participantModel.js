@@ -13,6 +13,7 @@ export function findParticipant(database, { conversationId, userId }) {
     database,
     sql`
       SELECT participant.role, counterpart_id, users.deleted_at IS NOT NULL AS is_counterpart_deleted,
+        users.suspended_at IS NOT NULL AS is_counterpart_suspended,
         NOT ${buildNotBlockedCondition(userId, sql`counterpart_id`)} AS is_blocked
       FROM conversation_participants AS participant JOIN users ON users.id = counterpart_id
       WHERE conversation_id = ${conversationId} AND user_id = ${userId}`,

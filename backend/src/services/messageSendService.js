@@ -16,11 +16,10 @@ async function authorizeSender(transaction, { conversationId, senderId }) {
     throw new ApiError(403, 'blocked', `conversation "${conversationId}" is between a blocked pair`);
   }
   if (sender.isCounterpartDeleted) {
-    throw new ApiError(
-      409,
-      'recipient_deleted',
-      `the recipient in conversation "${conversationId}" is deleted`,
-    );
+    throw new ApiError(409, 'recipient_deleted', `recipient "${sender.counterpartId}" is deleted`);
+  }
+  if (sender.isCounterpartSuspended) {
+    throw new ApiError(409, 'recipient_suspended', `recipient "${sender.counterpartId}" is suspended`);
   }
   return sender;
 }

@@ -88,6 +88,7 @@ for (const [deletedSide, remainingSide] of [
       assert.deepEqual(counterpart, {
         id: deletedAccount.id,
         isDeleted: true,
+        isSuspended: false,
         name: null,
         avatarMediaId: null,
       });
@@ -98,6 +99,13 @@ for (const [deletedSide, remainingSide] of [
     });
   });
 }
+
+test('a message to a suspended account gets recipient_suspended', async () => {
+  const { professional, owner, conversation } = await createInquiry(backend);
+  await backend.pool.query('UPDATE users SET suspended_at = now() WHERE id = $1', [owner.id]);
+
+  await assert.rejects(sendMessage(professional, conversation), { code: 'recipient_suspended' });
+});
 
 test('a removed listing has no title in its conversation', async () => {
   const { professional, owner, listing, conversation } = await createInquiry(backend);

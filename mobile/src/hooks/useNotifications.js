@@ -1,5 +1,8 @@
 import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useServices } from '../context/ServicesContext';
 import { useApiMutation, useApiQuery, usePagedQuery } from './useApi';
+import { useIsScreenVisible } from './useVisibility';
 
 export function useNotifications() {
   return usePagedQuery('notifications', '/notifications');
@@ -23,4 +26,15 @@ export function useNotificationOpener() {
       setNotificationsRead({ notificationIds: [notificationId] });
     }
   };
+}
+
+/** Records the notifications or messages that a list displays, so that the background fetch does not present them. */
+export function useDisplayedEvents(eventIds) {
+  const { notificationService } = useServices();
+  const isScreenVisible = useIsScreenVisible();
+  useEffect(() => {
+    if (isScreenVisible && eventIds) {
+      notificationService.recordEventIds(eventIds);
+    }
+  }, [eventIds, isScreenVisible, notificationService]);
 }

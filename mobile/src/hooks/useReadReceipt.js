@@ -1,14 +1,12 @@
-import { focusManager } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { useApiMutation } from './useApi';
 import { useSession } from './useSession';
+import { useIsScreenVisible } from './useVisibility';
 
 /** Marks the newest received message as read while the screen is visible. A failure is retried after the next catch-up. */
 export function useReadReceipt({ id, readSequenceNumber }, { messages, recentQuery }) {
   const { user } = useSession();
-  const isScreenFocused = useIsFocused();
-  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isScreenVisible = useIsScreenVisible();
   const { mutate: markRead } = useApiMutation((api, sequenceNumber) =>
     api.post(`/conversations/${id}/read`, { sequenceNumber }),
   );
@@ -16,8 +14,7 @@ export function useReadReceipt({ id, readSequenceNumber }, { messages, recentQue
   const sequenceNumber = messages.find((message) => message.senderId !== user?.id)?.sequenceNumber;
   // Until a catch-up completes, earlier messages may be missing from the screen.
   const isHistoryCurrent = recentQuery.isSuccess && recentQuery.fetchStatus === 'idle';
-  const needsReceipt =
-    isScreenFocused && isAppActive && isHistoryCurrent && sequenceNumber > readSequenceNumber;
+  const needsReceipt = isScreenVisible && isHistoryCurrent && sequenceNumber > readSequenceNumber;
 
   useEffect(() => {
     if (needsReceipt) {

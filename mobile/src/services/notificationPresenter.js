@@ -2,8 +2,6 @@ import { isChannelEnabled } from '@chairwell/common/notificationTypes.js';
 import { focusManager } from '@tanstack/react-query';
 import { createNotificationStore } from '../stores/notificationStore';
 
-const MAX_HANDLED_EVENT_IDS = 500;
-
 /** Decides whether an event becomes a local notification. */
 export function createNotificationPresenter({
   adapters: { localNotifications },
@@ -12,17 +10,8 @@ export function createNotificationPresenter({
 }) {
   const store = sessionService.registerAccountStore(createNotificationStore());
   sessionService.registerAccountData({ clear: localNotifications.dismissAllNotifications });
+  const { recordEventIds } = store.getState();
   let currentPathname = null;
-
-  /** Returns false if `eventId` is already recorded. */
-  function recordEventId(eventId) {
-    const { handledEventIds } = store.getState();
-    if (handledEventIds.includes(eventId)) {
-      return false;
-    }
-    store.setState({ handledEventIds: [...handledEventIds, eventId].slice(-MAX_HANDLED_EVENT_IDS) });
-    return true;
-  }
 
   /**
    * `target` is `{ userId, path, notificationId? }`, which a tap passes back. `listPathname` is the list screen
@@ -30,9 +19,10 @@ export function createNotificationPresenter({
    */
   async function presentEvent({ eventId, category, title, body, target, listPathname }) {
     const { user } = sessionStore.getState();
-    if (user?.id !== target.userId || !recordEventId(eventId)) {
+    if (user?.id !== target.userId || store.getState().handledEventIds.includes(eventId)) {
       return;
     }
+    recordEventIds([eventId]);
     const [pathname] = target.path.split('?');
     const isOnScreen = focusManager.isFocused() && [pathname, listPathname].includes(currentPathname);
     if (!isOnScreen && isChannelEnabled(user.notificationSettings, category, 'device')) {
@@ -53,5 +43,13 @@ export function createNotificationPresenter({
     localNotifications.dismissNotification(pathname);
   }
 
-  return { presentEvent, setCurrentPathname };
+  /** For an action that repeats often. Android shows its prompt again after a first refusal. */
+  function requestPermissionOnce() {
+    if (!store.getState().hasRequestedPermission) {
+      store.setState({ hasRequestedPermission: true });
+      localNotifications.requestPermission();
+    }
+  }
+
+  return { presentEvent, recordEventIds, requestPermissionOnce, setCurrentPathname };
 }

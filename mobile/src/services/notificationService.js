@@ -9,7 +9,7 @@ import { createNotificationPresenter } from './notificationPresenter';
 /** Raises local notifications for inbox rows and messages, from socket events and from the background fetch. */
 export function createNotificationService(coreServices) {
   const { adapters, api, i18n, sessionStore, socketClient } = coreServices;
-  const { presentEvent, setCurrentPathname } = createNotificationPresenter(coreServices);
+  const { presentEvent, ...presenter } = createNotificationPresenter(coreServices);
   const { t } = i18n;
 
   function presentInboxNotification(notification) {
@@ -86,9 +86,9 @@ export function createNotificationService(coreServices) {
   }
 
   return {
+    ...presenter,
     presentMissedEvents,
     requestPermission: adapters.localNotifications.requestPermission,
-    setCurrentPathname,
     startService,
   };
 }

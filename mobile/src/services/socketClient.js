@@ -1,14 +1,9 @@
-import { io } from 'socket.io-client';
-
-const MIN_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 15_000;
+import { openSocketConnection } from './socketConnection';
 
 /** Keeps one socket per session. Listeners are registered here, so they outlive each socket. */
 export function createSocketClient({ apiUrl, sessionStore, onUnauthorized }) {
   const subscriptions = new Set();
-  let socket = null;
-  let retryTimer = null;
-  let retryDelayMs = MIN_RETRY_DELAY_MS;
+  let connection = null;
 
   function dispatchEvent(eventName, payload) {
     for (const subscription of subscriptions) {
@@ -18,49 +13,21 @@ export function createSocketClient({ apiUrl, sessionStore, onUnauthorized }) {
     }
   }
 
-  // socket.io-client retries a lost transport, but not a rejected handshake or a server-side disconnect.
-  function scheduleRetry() {
-    if (!socket.active) {
-      retryTimer = setTimeout(() => socket.connect(), retryDelayMs);
-      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-    }
+  function closeConnection() {
+    connection?.closeSocket();
+    connection = null;
   }
 
-  function closeSocket() {
-    clearTimeout(retryTimer);
-    socket?.off().offAny().disconnect();
-    socket = null;
-  }
-
-  function replaceSocket() {
-    closeSocket();
+  function replaceConnection() {
+    closeConnection();
     const { token } = sessionStore.getState();
-    if (!token) {
-      return;
+    if (token) {
+      connection = openSocketConnection({ apiUrl, token, onEvent: dispatchEvent, onUnauthorized });
     }
-    socket = io(apiUrl, {
-      transports: ['websocket'],
-      auth: { token },
-      forceNew: true,
-      reconnectionDelay: MIN_RETRY_DELAY_MS,
-      reconnectionDelayMax: MAX_RETRY_DELAY_MS,
-    });
-    socket.onAny(dispatchEvent);
-    socket.on('connect', () => {
-      retryDelayMs = MIN_RETRY_DELAY_MS;
-      dispatchEvent('connect');
-    });
-    socket.on('disconnect', () => {
-      scheduleRetry();
-      dispatchEvent('disconnect');
-    });
-    socket.on('connect_error', (error) =>
-      error.data?.code === 'invalid_session' ? onUnauthorized() : scheduleRetry(),
-    );
   }
 
   function isConnected() {
-    return socket?.connected ?? false;
+    return connection?.socket.connected ?? false;
   }
 
   return {
@@ -68,22 +35,22 @@ export function createSocketClient({ apiUrl, sessionStore, onUnauthorized }) {
 
     /** Connects whenever there is a session. Returns a function that stops doing so. */
     startConnection() {
-      replaceSocket();
+      replaceConnection();
       const unsubscribe = sessionStore.subscribe((state, previousState) => {
         if (state.token !== previousState.token) {
-          replaceSocket();
+          replaceConnection();
         }
       });
       return () => {
         unsubscribe();
-        closeSocket();
+        closeConnection();
       };
     },
 
     /** Skips the remaining backoff delay. */
     reconnectNow() {
-      if (socket?.disconnected) {
-        replaceSocket();
+      if (connection?.socket.disconnected) {
+        replaceConnection();
       }
     },
 
@@ -97,7 +64,7 @@ export function createSocketClient({ apiUrl, sessionStore, onUnauthorized }) {
     /** Drops the event while disconnected, so that socket.io-client never buffers it. */
     emitEvent(eventName, payload) {
       if (isConnected()) {
-        socket.emit(eventName, payload);
+        connection.socket.emit(eventName, payload);
       }
     },
   };

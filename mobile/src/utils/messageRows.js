@@ -1,3 +1,4 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isSameDay } from 'date-fns/isSameDay';
 
@@ -29,6 +30,11 @@ function buildQueuedRow(message) {
   return { message, timestamp: message.queuedAt, key: message.clientId, status: getQueueStatus(message) };
 }
 
+// A queued message stays below messages that arrived later, so its day can be earlier than the previous row's.
+function isDayStart(row, previousRow) {
+  return !previousRow || differenceInCalendarDays(row.timestamp, previousRow.timestamp) > 0;
+}
+
 function isGroupEnd(row, newerRow) {
   return (
     row.status === 'failed' ||
@@ -47,7 +53,7 @@ export function buildMessageRows({ messages, queuedMessages, ...readState }) {
   const rows = [...queuedRows.reverse(), ...storedRows];
   return rows.map((row, index) => ({
     ...row,
-    isDayStart: index === rows.length - 1 || !isSameDay(row.timestamp, rows[index + 1].timestamp),
+    isDayStart: isDayStart(row, rows[index + 1]),
     isGroupEnd: isGroupEnd(row, rows[index - 1]),
   }));
 }

@@ -115,6 +115,15 @@ describe('Conversation', () => {
     expect(rowCount).toBe(1);
   });
 
+  test('a suspended owner has a notice in place of the composer', async () => {
+    await backend.pool.query('UPDATE users SET suspended_at = now() WHERE id = $1', [owner.id]);
+
+    await openConversation(professional, conversation);
+
+    expect(screen.getByText(/^This account is suspended/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
+  });
+
   test('the history with a deleted owner stays readable, without a composer', async () => {
     await factories.sendMessage(owner, conversation, 'Rent is due on Mondays');
     await owner.api.delete('/me');
@@ -123,6 +132,7 @@ describe('Conversation', () => {
     await renderApp({ account: professional, path: `/conversations/${conversation.id}` });
 
     await screen.findByRole('button', { name: 'Deleted account: Rent is due on Mondays' });
+    expect(await findHeading('Deleted account')).toBeOnTheScreen();
     expect(screen.getByText('Removed listing')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
   });

@@ -2,6 +2,7 @@ import { cleanupAsync, waitFor } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 import { createServices } from '../../src/services/createServices';
 import { backend, factories, setUpBackend } from '../support/backend';
+import { composeMessage, openConversation } from '../support/chat';
 import { findHeading, pressButton } from '../support/interactions';
 import { renderApp, restartApp } from '../support/renderApp';
 
@@ -81,6 +82,16 @@ describe('local notifications', () => {
     expect(tray.requestPermission).not.toHaveBeenCalled();
   });
 
+  test('only the first sent message asks for permission', async () => {
+    const { professional, conversation } = await factories.createInquiry(backend);
+    const { adapters } = await openConversation(professional, conversation);
+
+    await composeMessage('First');
+    await composeMessage('Second');
+
+    expect(adapters.localNotifications.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
   test('a tap on a message notification opens the conversation', async () => {
     const { professional, owner, conversation } = await factories.createInquiry(backend);
     const { tray } = await renderConnectedApp({ account: owner });
@@ -151,6 +162,18 @@ describe('local notifications', () => {
     await sessionService.endSession();
 
     expect(tray.listPresented()).toEqual([]);
+  });
+
+  test('the background fetch skips a notification that the inbox has displayed', async () => {
+    const owner = await factories.createOwner(backend);
+    await receiveApplication(owner);
+    const { tray, ...services } = await renderConnectedApp({ account: owner, path: '/notifications' });
+    await screen.findByText('New applicant');
+    await cleanupAsync();
+
+    await runBackgroundFetch(services);
+
+    expect(tray.presentNotification).not.toHaveBeenCalled();
   });
 
   test('the background fetch presents each missed notification and message once', async () => {

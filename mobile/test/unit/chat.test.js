@@ -44,6 +44,15 @@ describe('buildMessageRows', () => {
     expect(rows.map((row) => row.status)).toEqual(['pending', 'failed', 'received', 'sent', 'read']);
   });
 
+  test('starts no day at a queued message that is older than the row above it', () => {
+    const rows = buildRows(
+      [buildMessage(1, { sentAt: '2027-01-08T10:00' })],
+      [{ clientId: 'client-2', queuedAt: '2027-01-07T10:00' }],
+    );
+
+    expect(rows[0].isDayStart).toBe(false);
+  });
+
   test('omits a queued message that is already stored', () => {
     expect(buildRows([buildMessage(2)], [{ clientId: 'client-2' }])).toMatchObject([{ status: 'sent' }]);
   });

@@ -7,6 +7,7 @@ import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import {
+  useDisplayedEvents,
   useNotifications,
   useNotificationsRead,
   useUnreadNotificationCount,
@@ -22,6 +23,7 @@ export default function InboxScreen() {
   const notificationsQuery = useNotifications();
   const unreadCount = useUnreadNotificationCount();
   const notificationsRead = useNotificationsRead();
+  useDisplayedEvents(notificationsQuery.data?.map(({ id }) => id));
 
   const readAllButton = (
     <IconButton

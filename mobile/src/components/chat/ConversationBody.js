@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../theme';
+import { getRecipientErrorCode } from '../../utils/conversationAccess';
 import { Notice } from '../ui/Notice';
 import { LinkedListingBar } from './LinkedListingBar';
 import { MessageComposer } from './MessageComposer';
@@ -13,6 +14,7 @@ export function ConversationBody({ conversation }) {
   const { t } = useTranslation('chat');
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const recipientErrorCode = getRecipientErrorCode(conversation.counterpart);
   const footerStyle = {
     backgroundColor: colors.surface,
     borderColor: colors.divider,
@@ -25,8 +27,8 @@ export function ConversationBody({ conversation }) {
       <LinkedListingBar conversation={conversation} />
       <MessageHistory conversation={conversation} />
       <View style={[styles.footer, footerStyle]}>
-        {conversation.counterpart.isDeleted ? (
-          <Notice message={t('errors.recipient_deleted')} />
+        {recipientErrorCode ? (
+          <Notice message={t(`errors.${recipientErrorCode}`)} />
         ) : (
           <MessageComposer conversationId={conversation.id} />
         )}

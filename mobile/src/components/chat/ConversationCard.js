@@ -1,9 +1,8 @@
-import { isToday } from 'date-fns/isToday';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useQueuedMessages } from '../../hooks/useMessageQueue';
+import { useRelativeDates } from '../../hooks/useRelativeDates';
 import { useSession } from '../../hooks/useSession';
 import { getMessageText, getQueueStatus } from '../../utils/messageRows';
 import { Avatar } from '../media/Avatar';
@@ -31,12 +30,12 @@ function usePreview({ id, lastMessage, unreadCount }) {
 
 export function ConversationCard({ conversation }) {
   const { t } = useTranslation('chat');
-  const { formatDate, formatTime } = useFormatters();
+  const { formatTimeOrDay } = useRelativeDates();
   const preview = usePreview(conversation);
   const { id, counterpart, listing, lastActivityAt, unreadCount } = conversation;
   const name = counterpart.name ?? t('common:deletedAccount');
   const title = listing.title ?? t('common:removedListing');
-  const time = isToday(lastActivityAt) ? formatTime(lastActivityAt) : formatDate(lastActivityAt);
+  const time = formatTimeOrDay(lastActivityAt);
   const unreadText = unreadCount > 0 && t('unreadCount', { count: unreadCount });
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { getCounterpartPath } from '../../utils/conversationAccess';
 import { navigateBack } from '../../utils/navigation';
 import { Avatar } from '../media/Avatar';
 import { ReportMenuButton } from '../moderation/ReportMenuButton';
@@ -12,23 +13,27 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 export function ConversationHeader({ conversation }) {
-  const { t } = useTranslation();
+  const { t } = useTranslation('chat');
   const insets = useSafeAreaInsets();
-  const { counterpart, listing, role } = conversation;
-  const counterpartPath =
-    role === 'pro' ? `/businesses/${listing.businessId}` : `/profiles/${counterpart.id}`;
-  const openCounterpart = counterpart.name ? () => router.push(counterpartPath) : undefined;
-  const Identity = openCounterpart ? Touchable : View;
+  const { counterpart } = conversation;
+  const name = counterpart.name ?? t('common:deletedAccount');
+  const counterpartPath = getCounterpartPath(conversation);
+  const openCounterpart = counterpartPath ? () => router.push(counterpartPath) : undefined;
+  const AvatarContainer = openCounterpart ? Touchable : View;
 
+  // The name is outside the button, because screen readers ignore a heading inside one.
   return (
     <Row style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
-      <IconButton icon="arrow-back" label={t('actions.back')} onPress={navigateBack} />
-      <Identity onPress={openCounterpart} style={styles.identity}>
-        <Avatar mediaId={counterpart.avatarMediaId} name={counterpart.name} size={40} />
-        <Text variant="heading" numberOfLines={2} style={styles.name}>
-          {counterpart.name ?? t('deletedAccount')}
-        </Text>
-      </Identity>
+      <IconButton icon="arrow-back" label={t('common:actions.back')} onPress={navigateBack} />
+      <AvatarContainer
+        aria-label={openCounterpart && t('conversation.viewCounterpart', { name })}
+        onPress={openCounterpart}
+      >
+        <Avatar mediaId={counterpart.avatarMediaId} name={counterpart.name} size={MIN_TOUCH_SIZE} />
+      </AvatarContainer>
+      <Text variant="heading" role="heading" numberOfLines={2} onPress={openCounterpart} style={styles.name}>
+        {name}
+      </Text>
       {!counterpart.isDeleted && (
         <ReportMenuButton targetType="user" targetId={counterpart.id} userId={counterpart.id} />
       )}
@@ -38,12 +43,5 @@ export function ConversationHeader({ conversation }) {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg - spacing.xxs, paddingBottom: spacing.sm },
-  identity: {
-    flex: 1,
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
   name: { flex: 1 },
 });

@@ -1,13 +1,11 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { StyleSheet } from 'react-native';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useRelativeDates } from '../../hooks/useRelativeDates';
 import { radius, spacing } from '../../theme';
 import { Badge } from '../ui/Badge';
 
 export function DaySeparator({ timestamp }) {
-  const { formatAge, formatDate } = useFormatters();
-  const isRecent = differenceInCalendarDays(new Date(), timestamp) <= 1;
-  return <Badge label={isRecent ? formatAge(timestamp) : formatDate(timestamp)} style={styles.separator} />;
+  const { formatDay } = useRelativeDates();
+  return <Badge label={formatDay(timestamp)} style={styles.separator} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../theme';
+import { getLinkedListingPath } from '../../utils/conversationAccess';
 import { LISTING_KIND_ICONS } from '../../utils/listingKindIcons';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
@@ -10,11 +11,12 @@ import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-export function LinkedListingBar({ conversation: { listing, role } }) {
+export function LinkedListingBar({ conversation }) {
   const { t } = useTranslation('chat');
   const { colors } = useTheme();
-  const listingPath = role === 'owner' ? `/listings/${listing.id}/manage` : `/listings/${listing.id}`;
-  const openListing = listing.title ? () => router.push(listingPath) : undefined;
+  const { listing } = conversation;
+  const listingPath = getLinkedListingPath(conversation);
+  const openListing = listingPath ? () => router.push(listingPath) : undefined;
   const Container = openListing ? Touchable : View;
   return (
     <Container

@@ -17,15 +17,17 @@ const MAX_INPUT_HEIGHT = 132;
 export function MessageComposer({ conversationId }) {
   const { t } = useTranslation('chat');
   const { colors } = useTheme();
-  const { chatService } = useServices();
+  const { chatService, notificationService } = useServices();
   const { fontScale } = useWindowDimensions();
   const [text, setText] = useMessageDraft(conversationId);
   const { values: body, fields } = validateInput(messageBodySchema, text);
+  // Limits an empty input to one line, so that it shrinks after a long message is sent.
   const maxHeight = text ? MAX_INPUT_HEIGHT : MIN_TOUCH_SIZE * Math.max(1, fontScale);
 
   function handleSend() {
     chatService.enqueueMessage({ conversationId, body });
     setText('');
+    notificationService.requestPermissionOnce();
   }
 
   return (

@@ -1,12 +1,12 @@
-import { focusManager } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import {
   useNotificationOpener,
   useNotificationsRead,
   useUnreadNotificationCount,
 } from '../../hooks/useNotifications';
+import { useIsForeground } from '../../hooks/useVisibility';
 
 const APPLICATION_PATHNAME_PATTERN = /^\/applications\/([^/]+)$/;
 
@@ -14,7 +14,7 @@ const APPLICATION_PATHNAME_PATTERN = /^\/applications\/([^/]+)$/;
 export function NotificationObserver() {
   const { adapters, notificationService, sessionStore } = useServices();
   const pathname = usePathname();
-  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isForeground = useIsForeground();
   const unreadCount = useUnreadNotificationCount();
   const { mutate: setNotificationsRead } = useNotificationsRead();
   const openNotification = useNotificationOpener();
