@@ -3,13 +3,10 @@ import {
   listingSchema,
   listingStatusSchema,
   newListingSchema,
-  ownListingsQuerySchema,
 } from '@chairwell/common/schemas/listingSchemas.js';
-import * as dashboardModel from '../models/dashboardModel.js';
 import { changeListingStatus } from '../services/listingLifecycleService.js';
 import * as listingReadService from '../services/listingReadService.js';
 import * as listingService from '../services/listingService.js';
-import { buildPage, decodeCursor } from '../utils/pagination.js';
 import { parseInput } from '../utils/parseInput.js';
 
 export async function createListing(request, response) {
@@ -45,19 +42,4 @@ export async function deleteDraft(request, response) {
   const { id: listingId } = parseInput(idParamsSchema, request.params);
   await listingService.deleteDraft(request.app.locals, { listingId, ownerId: request.user.id });
   response.status(204).end();
-}
-
-export async function listOwnListings(request, response) {
-  const { status, limit, cursor } = parseInput(ownListingsQuerySchema, request.query);
-  const listings = await dashboardModel.listOwnListings(request.app.locals.pool, {
-    ownerId: request.user.id,
-    status,
-    limit,
-    after: decodeCursor(cursor),
-  });
-  response.json(buildPage(listings, limit, ({ createdAt, id }) => ({ timestamp: createdAt, id })));
-}
-
-export async function getDashboardCounts(request, response) {
-  response.json(await dashboardModel.findDashboardCounts(request.app.locals.pool, request.user.id));
 }

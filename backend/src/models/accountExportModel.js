@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { queryRows } from './database.js';
-import { LISTING_BASE_COLUMNS } from './listingFragments.js';
+import { LISTING_DETAIL_COLUMNS } from './listingFragments.js';
 import { MEDIA_ITEM_COLUMNS } from './mediaModel.js';
 import { findOwnProfile } from './profileModel.js';
 import { REPORT_COLUMNS } from './reportModel.js';
@@ -13,7 +13,7 @@ function buildExportQueries(userId) {
       SELECT id, name, type, address_label, lat, lng, description, photo_media_ids, created_at, deleted_at
       FROM businesses WHERE owner_id = ${userId} ORDER BY created_at`,
     listings: sql`
-      SELECT ${LISTING_BASE_COLUMNS}, title, listings.description, listings.photo_media_ids
+      SELECT ${LISTING_DETAIL_COLUMNS}
       FROM listings JOIN businesses ON businesses.id = business_id
       WHERE listings.owner_id = ${userId} ORDER BY listings.created_at`,
     media: sql`SELECT ${MEDIA_ITEM_COLUMNS} FROM media_items WHERE owner_id = ${userId} ORDER BY created_at`,

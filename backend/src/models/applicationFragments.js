@@ -16,6 +16,7 @@ export function buildApplicationReadableCondition(viewerId) {
   )`;
 }
 
+// With IS TRUE, the planner hashes the subquery as a filter. As a join, it would discard the index order.
 export function buildBusinessCondition(businessId) {
-  return sql`applications.listing_id IN (SELECT id FROM listings WHERE business_id = ${businessId})`;
+  return sql`(applications.listing_id IN (SELECT id FROM listings WHERE business_id = ${businessId})) IS TRUE`;
 }

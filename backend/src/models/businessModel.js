@@ -6,7 +6,7 @@ const INVALID_PARAMETER_ERROR_CODE = '22023';
 
 const BUSINESS_COLUMNS = sql`
   id, owner_id, name, type, address_label, lat, lng, country_code, time_zone, currency, description,
-  photo_media_ids, created_at`;
+  photo_media_ids, ARRAY(SELECT '/media/' || unnest(photo_media_ids)) AS photo_paths, created_at`;
 
 export function findBusiness(database, businessId) {
   return queryRow(database, sql`SELECT ${BUSINESS_COLUMNS} FROM businesses WHERE id = ${businessId}`);

@@ -18,8 +18,7 @@ export const LISTING_IS_OVERDUE = sql`(
 
 export const LISTING_EXPIRY_DATE = sql`(listings.expires_at AT TIME ZONE listings.time_zone)::date`;
 
-/** LISTING_CARD_COLUMNS without `title`, for queries that keep a removed listing's title for its owner. */
-export const LISTING_BASE_COLUMNS = sql`
+const LISTING_BASE_COLUMNS = sql`
   listings.id, listings.business_id, listings.owner_id, listings.kind, listings.status,
   listings.lat, listings.lng, listings.currency, listings.profession, listings.custom_profession_label,
   listings.employment_type, listings.experience_level, listings.pay_type, listings.pay_min, listings.pay_max,
@@ -33,9 +32,15 @@ export const LISTING_BASE_COLUMNS = sql`
   END AS cover_media_id,
   json_build_object('id', businesses.id, 'name', nullif(businesses.name, ''), 'type', businesses.type) AS business`;
 
-/** What a listing card and an earnings estimate need, from `listings JOIN businesses`. */
+/** A Listing in another user's list, from `listings JOIN businesses`. */
 export const LISTING_CARD_COLUMNS = sql`
-  ${LISTING_BASE_COLUMNS}, CASE WHEN listings.removed_at IS NULL THEN listings.title END AS title`;
+  ${LISTING_BASE_COLUMNS}, CASE WHEN listings.removed_at IS NULL THEN listings.title END AS title,
+  CASE WHEN ${LISTING_IS_VISIBLE} THEN listings.description END AS description`;
+
+/** Includes a removed listing's text, so the query must return a removed listing only to its owner. */
+export const LISTING_DETAIL_COLUMNS = sql`
+  ${LISTING_BASE_COLUMNS}, listings.title, listings.description, listings.photo_media_ids, listings.time_zone,
+  listings.created_at, listings.removed_at, ${LISTING_EXPIRY_DATE} AS expires_on`;
 
 /** Returns an SQL condition on `listings`. An ended listing stays readable to users who applied or asked. */
 export function buildListingReadableCondition(viewerId) {

@@ -2,9 +2,8 @@ import sql, { empty } from 'sql-template-tag';
 import { queryRow, queryRows } from './database.js';
 import {
   buildListingReadableCondition,
-  LISTING_BASE_COLUMNS,
   LISTING_CARD_COLUMNS,
-  LISTING_EXPIRY_DATE,
+  LISTING_DETAIL_COLUMNS,
   LISTING_IS_VISIBLE,
 } from './listingFragments.js';
 
@@ -12,8 +11,7 @@ export function findReadableListing(database, { listingId, viewerId }) {
   return queryRow(
     database,
     sql`
-      SELECT ${LISTING_BASE_COLUMNS}, listings.title, listings.description, listings.photo_media_ids,
-        listings.time_zone, listings.created_at, listings.removed_at, ${LISTING_EXPIRY_DATE} AS expires_on,
+      SELECT ${LISTING_DETAIL_COLUMNS},
         EXISTS (SELECT FROM saved_listings WHERE user_id = ${viewerId} AND listing_id = listings.id) AS is_saved,
         (
           SELECT json_build_object('id', id, 'status', status) FROM applications
@@ -35,4 +33,9 @@ export function listVisibleBusinessListings(database, { businessId, limit, after
       ORDER BY listings.published_at DESC, listings.id DESC
       LIMIT ${limit + 1}`,
   );
+}
+
+export async function isListingOwner(database, { listingId, ownerId }) {
+  const statement = sql`SELECT FROM listings WHERE id = ${listingId} AND owner_id = ${ownerId}`;
+  return (await queryRow(database, statement)) !== null;
 }

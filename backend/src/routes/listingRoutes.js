@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import * as dashboardController from '../controllers/dashboardController.js';
 import * as listingController from '../controllers/listingController.js';
 import { requireRole, requireSession } from '../middleware/sessionMiddleware.js';
 
@@ -6,8 +7,8 @@ export const listingRouter = Router();
 
 const requireOwner = [requireSession, requireRole('owner')];
 
-listingRouter.get('/me/listings', requireSession, listingController.listOwnListings);
-listingRouter.get('/me/dashboard', requireSession, listingController.getDashboardCounts);
+listingRouter.get('/me/listings', requireSession, dashboardController.listOwnListings);
+listingRouter.get('/me/dashboard', requireSession, dashboardController.getCounts);
 listingRouter.post('/listings', requireOwner, listingController.createListing);
 listingRouter.get('/listings/:id', requireSession, listingController.getListing);
 listingRouter.put('/listings/:id', requireOwner, listingController.updateListing);

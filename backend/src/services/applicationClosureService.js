@@ -1,5 +1,5 @@
 import { eraseOwnerText, lockActiveApplications } from '../models/applicationModel.js';
-import { notifyCounterpart } from './applicationNotificationService.js';
+import { notifyCounterparts } from './applicationNotificationService.js';
 import { transitionApplications } from './applicationStatusService.js';
 
 /** Rejects the active applications to a locked listing. */
@@ -26,11 +26,6 @@ export async function closeUserApplications(dependencies, transaction, userId) {
 
 /** Tells each professional with an active application that the listing has ended. */
 export async function notifyWaitingApplicants(dependencies, transaction, listingId) {
-  for (const application of await lockActiveApplications(transaction, { listingId })) {
-    await notifyCounterpart(dependencies, transaction, {
-      application,
-      actorId: application.ownerId,
-      type: 'listing_ended',
-    });
-  }
+  const applications = await lockActiveApplications(transaction, { listingId });
+  await notifyCounterparts(dependencies, transaction, { applications, type: 'listing_ended' });
 }

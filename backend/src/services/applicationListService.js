@@ -1,11 +1,8 @@
 import { APPLICATION_STATUSES } from '@chairwell/common/applicationStatus.js';
 import { idSchema } from '@chairwell/common/schemas/baseSchemas.js';
 import * as z from 'zod';
-import {
-  isListingOwner,
-  listReceivedApplications,
-  listSentApplications,
-} from '../models/applicationReadModel.js';
+import { listReceivedApplications, listSentApplications } from '../models/applicationListModel.js';
+import { isListingOwner } from '../models/listingReadModel.js';
 import { NotFoundError } from '../utils/apiError.js';
 import { buildPage, cursorTimestampSchema, decodeCursor } from '../utils/pagination.js';
 

@@ -6,7 +6,7 @@ import {
 import { writeStatusChanges } from '../models/applicationModel.js';
 import { ApiError } from '../utils/apiError.js';
 import { modifyApplication } from './applicationAccessService.js';
-import { notifyCounterpart } from './applicationNotificationService.js';
+import { notifyCounterparts } from './applicationNotificationService.js';
 import { cancelUpcomingInterviews } from './interviewCancellationService.js';
 
 export function assertTransitionAllowed({ application, status, actorId }) {
@@ -24,14 +24,12 @@ export async function transitionApplications(dependencies, transaction, { applic
     status,
     actorId,
   });
-  for (const application of applications) {
-    await notifyCounterpart(dependencies, transaction, {
-      application,
-      actorId,
-      type: 'application_status_changed',
-      details: { status },
-    });
-  }
+  await notifyCounterparts(dependencies, transaction, {
+    applications,
+    actorId,
+    type: 'application_status_changed',
+    details: { status },
+  });
   if (!isApplicationActive(status)) {
     await cancelUpcomingInterviews(dependencies, transaction, { applications, actorId });
   }

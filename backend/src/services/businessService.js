@@ -3,7 +3,8 @@ import { MAX_PAGE_SIZE } from '@chairwell/common/limits.js';
 import { countActiveApplications, findResponseStats } from '../models/applicationStatsModel.js';
 import * as businessModel from '../models/businessModel.js';
 import { runInTransaction } from '../models/database.js';
-import { archiveBusinessListings, countOpenListings, moveBusinessListings } from '../models/listingModel.js';
+import { moveBusinessListings } from '../models/listingContentModel.js';
+import { archiveBusinessListings, countOpenListings } from '../models/listingModel.js';
 import { ApiError, NotFoundError } from '../utils/apiError.js';
 import { resolveBusinessRegion } from './businessRegionService.js';
 import { assertMediaOwnership } from './mediaOwnershipService.js';
@@ -38,7 +39,7 @@ export async function getReadableBusiness(database, { businessId, viewerId }) {
 }
 
 export async function attachResponseStats(database, business) {
-  return { ...business, responseStats: await findResponseStats(database, business.id) };
+  return { ...business, responseStats: await findResponseStats(database, business) };
 }
 
 async function saveBusiness(transaction, values) {
@@ -63,14 +64,8 @@ export async function createBusiness(dependencies, { ownerId, values }) {
   return runOwnerTransaction(dependencies.pool, ownerId, async (transaction) => {
     const business = await saveBusiness(transaction, { id: randomUUID(), ...values, ...region, ownerId });
     if ((await businessModel.countOwnBusinesses(transaction, ownerId)) > MAX_BUSINESS_COUNT) {
-      throw new ApiError(
-        409,
-        'business_limit',
-        `an owner can have at most ${MAX_BUSINESS_COUNT} businesses`,
-        {
-          details: { limit: MAX_BUSINESS_COUNT },
-        },
-      );
+      const message = `an owner can have at most ${MAX_BUSINESS_COUNT} businesses`;
+      throw new ApiError(409, 'business_limit', message, { details: { limit: MAX_BUSINESS_COUNT } });
     }
     return business;
   });
@@ -88,7 +83,7 @@ export function deleteBusiness({ pool }, { businessId, ownerId }) {
   return runOwnerTransaction(pool, ownerId, async (transaction) => {
     await getOwnBusiness(transaction, { businessId, ownerId });
     const listingCount = await countOpenListings(transaction, ownerId, businessId);
-    const applicationCount = await countActiveApplications(transaction, { businessId });
+    const applicationCount = await countActiveApplications(transaction, { userId: ownerId, businessId });
     if (listingCount > 0 || applicationCount > 0) {
       const message = `business has ${listingCount} open listings and ${applicationCount} active applications`;
       throw new ApiError(409, 'business_in_use', message);

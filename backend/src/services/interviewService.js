@@ -1,7 +1,7 @@
 import { isEqual, isFuture } from 'date-fns';
 import { writeStatusChanges } from '../models/applicationModel.js';
-import { isPairBlocked } from '../models/blockModel.js';
 import { findInterview, replaceInterview, updateInterviewStart } from '../models/interviewModel.js';
+import { findReadableListing } from '../models/listingReadModel.js';
 import { ApiError } from '../utils/apiError.js';
 import { modifyApplication } from './applicationAccessService.js';
 import { notifyCounterpart } from './applicationNotificationService.js';
@@ -61,11 +61,12 @@ export function scheduleInterview(dependencies, { applicationId, actorId, starts
     if (proposal?.startsAt && isEqual(proposal.startsAt, startsAt)) {
       return;
     }
-    // A block is silent, so it has the same error as a replaced proposal.
-    if (
-      !isTimeSelectable(proposal, startsAt) ||
-      (await isPairBlocked(transaction, actorId, application.ownerId))
-    ) {
+    // A block or the owner's suspension hides the listing. Both are silent, so they have no error of their own.
+    const listing = await findReadableListing(transaction, {
+      listingId: application.listingId,
+      viewerId: actorId,
+    });
+    if (!listing || !isTimeSelectable(proposal, startsAt)) {
       const message = `startsAt "${startsAt.toISOString()}" is not a future time of a pending proposal`;
       throw new ApiError(409, 'interview_time_unavailable', message);
     }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { OPEN_LISTING_STATUSES } from '@chairwell/common/listingStatus.js';
-import { deleteListing, lockListing, upsertListing } from '../models/listingModel.js';
+import { upsertListing } from '../models/listingContentModel.js';
+import { deleteListing, lockListing } from '../models/listingModel.js';
 import { ApiError } from '../utils/apiError.js';
 import { getOwnBusiness, runOwnerTransaction } from './businessService.js';
 import {
@@ -48,7 +49,7 @@ async function saveListing(transaction, { listingId, ownerId, values }) {
     assertStillAvailable(listing);
   } else if (listing.status === 'draft' && values.status === 'active') {
     await publishDraft(transaction, listing, values.expiresOn);
-  } else if (listing.status === 'draft' && values.expiresOn) {
+  } else if (listing.status === 'draft' && values.expiresOn && values.expiresOn !== listing.expiresOn) {
     await setExpiryDate(transaction, listing, values.expiresOn);
   }
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setOwnerListingsHidden } from '../../src/models/listingModel.js';
 import {
   createApplicationContext,
   createInterviewContext,
@@ -114,6 +115,11 @@ for (const [description, changeContext, startsAt] of [
   [
     'is from a replaced proposal',
     (context) => putProposal(context, { proposedTimes: [THIRD_TIME] }),
+    FIRST_TIME,
+  ],
+  [
+    'is from a suspended owner',
+    ({ owner }) => setOwnerListingsHidden(backend.pool, { ownerId: owner.id, isHidden: true }),
     FIRST_TIME,
   ],
   [

@@ -9,7 +9,7 @@ import {
 import { createBusiness, createJobListing } from '../factories/listingFactory.js';
 import { uploadMedia } from '../factories/mediaFactory.js';
 import { createProfessional } from '../factories/profileFactory.js';
-import { getBody } from '../support/getBody.js';
+import { fetchAllPages } from '../support/fetchAllPages.js';
 import { setUpBackend } from '../support/setUpBackend.js';
 
 const backend = await setUpBackend();
@@ -24,13 +24,6 @@ for (const [displayName, listing, status] of [
 ]) {
   const application = await createApplication(await createProfessional(backend, { displayName }), listing);
   await setApplicationStatus(owner, application, status);
-}
-
-async function fetchAllPages(account, path, query) {
-  const { items, nextCursor } = await getBody(account.api.get(path).query({ limit: 1, ...query }));
-  return nextCursor
-    ? [...items, ...(await fetchAllPages(account, path, { ...query, cursor: nextCursor }))]
-    : items;
 }
 
 for (const [description, path, query, expectedNames] of [

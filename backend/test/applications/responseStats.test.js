@@ -5,7 +5,7 @@ import {
   createJobContext,
   setApplicationStatus,
 } from '../factories/applicationFactory.js';
-import { createConversation, sendMessage } from '../factories/chatFactory.js';
+import { createBlock, createConversation, sendMessage } from '../factories/chatFactory.js';
 import { createProfessional } from '../factories/profileFactory.js';
 import { getBody } from '../support/getBody.js';
 import { setUpBackend } from '../support/setUpBackend.js';
@@ -22,6 +22,7 @@ const ACTIONS = {
   shortlist: ({ owner, application }) => setApplicationStatus(owner, application, 'shortlisted'),
   reject: ({ owner, application }) => setApplicationStatus(owner, application, 'rejected'),
   withdraw: ({ professional, application }) => setApplicationStatus(professional, application, 'withdrawn'),
+  blockOwner: ({ professional, owner }) => createBlock(professional, owner),
   sendOwnerMessage: (context) => sendConversationMessage(context.owner, context),
   sendApplicantMessage: (context) => sendConversationMessage(context.professional, context),
 };
@@ -46,6 +47,7 @@ const FOUR_RESPONSES = Array(4).fill([1, 'shortlist']);
 for (const [description, applicationRows] of [
   ['four applications', FOUR_RESPONSES],
   ['a fifth application that is 91 days old', [...FOUR_RESPONSES, [91 * 24, 'shortlist']]],
+  ['a fifth application across a block', [...FOUR_RESPONSES, [73, 'blockOwner']]],
   ['five applications that are neither answered nor overdue', Array(5).fill([1, 'ignore'])],
 ]) {
   test(`a business with ${description} has no responseStats`, async () => {

@@ -9,6 +9,7 @@ import {
   createOwner,
   deactivateListing,
 } from '../factories/listingFactory.js';
+import { uploadMedia } from '../factories/mediaFactory.js';
 import { createProfessional } from '../factories/profileFactory.js';
 import { GAZETTEER_TEMPLATE } from '../support/gazetteerTemplate.js';
 import { getBody } from '../support/getBody.js';
@@ -53,6 +54,16 @@ describe('POST /businesses', () => {
       assert.equal(response.body.error.fields[fieldName].code, expectedCode);
     });
   }
+
+  test('photoPaths follows the order of photoMediaIds', async () => {
+    const owner = await createOwner(backend);
+    const firstPhoto = await uploadMedia(owner, { kind: 'business' });
+    const secondPhoto = await uploadMedia(owner, { kind: 'business' });
+
+    const { photoPaths } = await createBusiness(owner, { photoMediaIds: [secondPhoto.id, firstPhoto.id] });
+
+    assert.deepEqual(photoPaths, [secondPhoto.path, firstPhoto.path]);
+  });
 
   test('repeating an id saves the new values in the same business', async () => {
     const owner = await createOwner(backend);

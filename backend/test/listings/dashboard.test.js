@@ -2,8 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createApplication } from '../factories/applicationFactory.js';
 import { createBlock, createConversation, createInquiry, sendMessage } from '../factories/chatFactory.js';
-import { createJobListing, createListingWithStatus, createOwner } from '../factories/listingFactory.js';
+import {
+  createJobListing,
+  createListingWithStatus,
+  createOwner,
+  deactivateListing,
+} from '../factories/listingFactory.js';
 import { createProfessional } from '../factories/profileFactory.js';
+import { fetchAllPages } from '../support/fetchAllPages.js';
 import { getBody } from '../support/getBody.js';
 import { setUpBackend } from '../support/setUpBackend.js';
 
@@ -31,18 +37,40 @@ async function createJobWithApplicants() {
   return { owner, listing };
 }
 
-test('GET /me/listings pages from newest to oldest', async () => {
-  const owner = await createOwner(backend);
-  await createJobListing(owner, { title: 'Older' });
-  await createJobListing(owner, { title: 'Newer', status: 'draft' });
+async function fetchOwnListingIds(owner) {
+  return (await fetchAllPages(owner, '/me/listings')).map(({ id }) => id);
+}
 
-  const firstPage = await listOwnListings(owner, { limit: 1 });
-  const secondPage = await listOwnListings(owner, { cursor: firstPage.nextCursor });
+test('GET /me/listings pages from newest to oldest within a status', async () => {
+  const owner = await createOwner(backend);
+  const olderListing = await createJobListing(owner);
+  const newerListing = await createJobListing(owner);
+
+  assert.deepEqual(await fetchOwnListingIds(owner), [newerListing.id, olderListing.id]);
+});
+
+test('GET /me/listings pages from active to closed listings', async () => {
+  const owner = await createOwner(backend);
+  for (const status of ['paused', 'active', 'closed', 'expired', 'draft']) {
+    await createListingWithStatus(owner, status);
+  }
+
+  const listings = await fetchAllPages(owner, '/me/listings');
 
   assert.deepEqual(
-    [...firstPage.items, ...secondPage.items].map(({ title }) => title),
-    ['Newer', 'Older'],
+    listings.map(({ status }) => status),
+    ['active', 'expired', 'paused', 'draft', 'closed'],
   );
+});
+
+test('GET /me/listings starts with a job that has a new applicant, whatever its status', async () => {
+  const owner = await createOwner(backend);
+  const appliedListing = await createJobListing(owner);
+  await createApplicant(appliedListing);
+  await deactivateListing(owner, appliedListing, 'paused');
+  const newerListing = await createJobListing(owner);
+
+  assert.deepEqual(await fetchOwnListingIds(owner), [appliedListing.id, newerListing.id]);
 });
 
 test('GET /me/listings filters by status', async () => {

@@ -9,6 +9,7 @@ import {
   createJobListing,
   createOwner,
   createRentalListing,
+  setHoursUntilExpiry,
 } from '../factories/listingFactory.js';
 import { getBody } from '../support/getBody.js';
 import { setUpBackend } from '../support/setUpBackend.js';
@@ -131,6 +132,17 @@ describe('POST /listings', () => {
   });
 });
 
+for (const route of ['/me/listings', '/businesses/:id/listings']) {
+  test(`an item of GET ${route} has the description`, async () => {
+    const owner = await createOwner(backend);
+    await createJobListing(owner, { description: 'Tuesday to Saturday' });
+
+    const { items } = await getBody(owner.api.get(route.replace(':id', owner.business.id)));
+
+    assert.equal(items[0].description, 'Tuesday to Saturday');
+  });
+}
+
 describe('a repeated id', () => {
   test('concurrent requests create one listing', async () => {
     const owner = await createOwner(backend);
@@ -169,6 +181,15 @@ describe('PUT /listings/:id', () => {
     const editedListing = await getBody(owner.api.put(`/listings/${listing.id}`).send(input));
 
     assert.deepEqual(editedListing, { ...listing, title: 'Edited title' });
+  });
+
+  test('a draft can be saved with its stored expiry date after that leaves the allowed range', async () => {
+    const owner = await createOwner(backend);
+    const { id } = await createJobListing(owner, { status: 'draft' });
+    await setHoursUntilExpiry(backend, { id }, 24);
+    const draft = await getBody(owner.api.get(`/listings/${id}`));
+
+    assert.equal((await owner.api.put(`/listings/${id}`).send(draft)).status, 200);
   });
 
   test('a draft is published by the status "active"', async () => {
