@@ -33,9 +33,9 @@ function renderPage(request, viewName, values) {
 }
 
 /** `step` is "email", "code" or "done". The form keeps the values that were posted. */
-function renderDeletionPage(request, step, errorKey) {
+function renderDeletionPage(request, step, errorKeys = {}) {
   const form = postedFormSchema.parse(request.body);
-  return renderPage(request, 'deleteAccount', { step, errorKey, form, keyword: DELETION_KEYWORD });
+  return renderPage(request, 'deleteAccount', { step, errorKeys, form, keyword: DELETION_KEYWORD });
 }
 
 export function showTerms(request, response) {
@@ -48,6 +48,11 @@ export function showPrivacyPolicy(request, response) {
 
 export function showDeletionForm(request, response) {
   response.send(renderDeletionPage(request, 'email'));
+}
+
+/** A phone's browser can reload this step with a GET after its user has been to their mail app. */
+export function showCodeForm(request, response) {
+  response.send(renderDeletionPage(request, 'code'));
 }
 
 export async function requestDeletionCode(request, response) {
@@ -65,6 +70,14 @@ export async function confirmDeletion(request, response) {
   response.send(renderDeletionPage(request, 'done'));
 }
 
+/** Maps each invalid field's name, or else "form", to a key of `delete-account.errors`. */
+function getErrorKeys({ code, fields }) {
+  if (fields) {
+    return Object.fromEntries(Object.keys(fields).map((fieldName) => [fieldName, fieldName]));
+  }
+  return code === 'invalid_code' ? { code } : { form: code };
+}
+
 /** Returns an Express error handler that shows an ApiError in the form of `step`, instead of as JSON. */
 export function createFormErrorHandler(step) {
   return (error, request, response, next) => {
@@ -72,7 +85,6 @@ export function createFormErrorHandler(step) {
       next(error);
       return;
     }
-    const [invalidFieldName] = Object.keys(error.fields ?? {});
-    response.status(error.status).send(renderDeletionPage(request, step, invalidFieldName ?? error.code));
+    response.status(error.status).send(renderDeletionPage(request, step, getErrorKeys(error)));
   };
 }

@@ -40,7 +40,10 @@ function buildUserQuery(userId, reporterId) {
       FROM pro_profiles
       WHERE user_id = ${userId} AND (
         EXISTS (SELECT FROM applications WHERE pro_id = user_id AND owner_id = ${reporterId})
-        OR EXISTS (SELECT FROM conversations WHERE pro_id = user_id AND owner_id = ${reporterId})
+        OR EXISTS (
+          SELECT FROM conversations
+          WHERE pro_id = user_id AND owner_id = ${reporterId} AND last_message_at IS NOT NULL
+        )
       )
       UNION ALL
       SELECT name, ARRAY[name, description, address_label], photo_media_ids

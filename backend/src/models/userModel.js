@@ -6,7 +6,7 @@ export function findUser(database, userId) {
   return queryRow(
     database,
     sql`
-      SELECT id, email, role, locale, theme, unit, notification_settings, is_moderator, created_at,
+      SELECT id, email, role, locale, theme, unit, notification_settings, is_moderator, created_at, deleted_at,
         password_hash IS NOT NULL AS has_password,
         CASE role
           WHEN 'pro' THEN EXISTS (SELECT FROM pro_profiles WHERE user_id = users.id)

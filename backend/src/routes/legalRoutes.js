@@ -9,6 +9,7 @@ export const legalRouter = Router();
 legalRouter.get('/terms', legalController.showTerms);
 legalRouter.get('/privacy', legalController.showPrivacyPolicy);
 legalRouter.get('/delete-account', legalController.showDeletionForm);
+legalRouter.get('/delete-account/code', legalController.showCodeForm);
 legalRouter.post(
   '/delete-account/code',
   formGuards,

@@ -18,16 +18,17 @@ export async function recordModerationAction(transaction, values) {
 
 function buildActionEmail({ publicUrl, supportEmail }, { action, email, locale, listingTitle }) {
   const t = getTranslator(locale, 'moderation');
+  const text = t(`${action}.body`, { listingTitle: listingTitle ?? t('inbox:removedListing'), supportEmail });
+  const deletionLink = {
+    text: t('legal:delete-account.title'),
+    url: `${publicUrl}/delete-account?locale=${locale}`,
+  };
   return {
     to: email,
     locale,
     subject: t(`${action}.subject`),
-    sections: [
-      {
-        text: t(`${action}.body`, { listingTitle: listingTitle ?? t('inbox:removedListing'), supportEmail }),
-      },
-      { text: t('rulesLink'), url: `${publicUrl}/terms?locale=${locale}` },
-    ],
+    sections: [{ text }, { text: t('rulesLink'), url: `${publicUrl}/terms?locale=${locale}#rules` }],
+    footerLinks: action === 'suspend_user' ? [deletionLink] : [],
   };
 }
 

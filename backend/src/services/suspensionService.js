@@ -1,4 +1,5 @@
 import { runInTransaction } from '../models/database.js';
+import { markTargetReportsResolved } from '../models/reportModel.js';
 import { deleteSuspendedEmail, insertSuspendedEmail } from '../models/suspendedEmailModel.js';
 import { clearSuspension, markUserSuspended } from '../models/suspensionModel.js';
 import { NotFoundError } from '../utils/apiError.js';
@@ -16,6 +17,7 @@ export async function suspendUser(dependencies, transaction, userId) {
   });
   await revokeUserSessions(dependencies, transaction, { userId });
   await setOwnerListingsHidden(transaction, { ownerId: userId, isHidden: true });
+  await markTargetReportsResolved(transaction, { targetType: 'user', targetId: userId });
 }
 
 export function reinstateUser({ pool }, { userId, moderatorId }) {

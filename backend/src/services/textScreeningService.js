@@ -33,8 +33,10 @@ const ADDITIONAL_SLUR_PATTERNS = [
   '|wetback[s]|',
 ];
 
-// Parts of ordinary words and names (Fagan, retardant), and shade codes that read as leetspeak (N16).
+// Parts of ordinary words and names (Fagan, retardant), and numbers that read as leetspeak (N16, 5pics).
 const ALLOWED_SUBSTRINGS = [
+  '5pic',
+  '5pics',
   'chinka',
   'chinko',
   'f46',
@@ -50,6 +52,7 @@ const ALLOWED_SUBSTRINGS = [
   'retardo',
   'spic and span',
   'spic-and-span',
+  'tranye',
 ];
 
 function createSlurMatcher() {

@@ -13,6 +13,7 @@ for (const [path, expectedTitle] of [
   ['/terms?locale=unknown', 'Terms of use'],
   ['/privacy?locale=vi', 'Chính sách quyền riêng tư'],
   ['/delete-account?locale=es', 'Eliminar tu cuenta'],
+  ['/delete-account/code', 'Delete your account'],
 ]) {
   test(`GET ${path} is titled "${expectedTitle}"`, async () => {
     const { text } = await backend.api.get(path);
@@ -80,6 +81,30 @@ describe('deletion by emailed code', () => {
     const withoutAccount = await submitDeletion(generateEmail());
 
     assert.equal(withoutAccount.text, withAccount.text);
+  });
+
+  test('shows an error for each invalid field', async () => {
+    const { text } = await submitForm('/delete-account', {
+      email: generateEmail(),
+      code: '12',
+      confirmation: 'yes',
+    });
+
+    assert.deepEqual(text.match(/(?<=role="alert">)[^<]+/g), [
+      'Enter the 6 digits from the email.',
+      'Type DELETE, in capital letters.',
+    ]);
+  });
+
+  test('shows the rate limit in the form', async () => {
+    const email = generateEmail();
+    for (let requestCount = 0; requestCount < 5; requestCount += 1) {
+      await submitForm('/delete-account/code', { email });
+    }
+
+    const { text } = await submitForm('/delete-account/code', { email });
+
+    assert.match(text, /role="alert">Too many attempts/);
   });
 
   test('keeps an invalid address in the form, escaped', async () => {

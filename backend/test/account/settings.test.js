@@ -9,6 +9,27 @@ import { setUpBackend } from '../support/setUpBackend.js';
 
 const backend = await setUpBackend();
 
+test('GET /me returns the User entity', async () => {
+  const { api, id, email } = await createAccount(backend, { role: 'pro' });
+
+  const { createdAt, ...user } = await getBody(api.get('/me'));
+
+  assert.equal(new Date(createdAt).toISOString(), createdAt);
+  assert.deepEqual(user, {
+    id,
+    email,
+    role: 'pro',
+    locale: 'en',
+    theme: 'system',
+    unit: 'mi',
+    notificationSettings: {},
+    deletedAt: null,
+    hasPassword: false,
+    isModerator: false,
+    isSetupComplete: false,
+  });
+});
+
 describe('PATCH /me', () => {
   for (const [name, value] of [
     ['locale', 'vi'],

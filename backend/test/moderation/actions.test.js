@@ -59,6 +59,15 @@ describe('emails', () => {
     });
   }
 
+  test('the suspension email links to the deletion page', async () => {
+    const { owner } = await createSuspensionContext(moderator);
+
+    await backend.runJob(MODERATION_EMAIL_JOB_NAME);
+
+    const [{ text }] = backend.inbox.listMessages(owner.email);
+    assert.match(text, /Delete your account: https:\/\/chairwell\.test\/delete-account\?locale=en/);
+  });
+
   test('a suspension and its reinstatement are emailed in order after an SMTP outage', async () => {
     const { owner } = await createSuspensionContext(moderator);
     await sendReinstatement(owner);
@@ -175,6 +184,16 @@ describe('suspension', () => {
     const { listing } = await createSuspensionContext(moderator);
 
     assert.equal(await isInSearchResults(listing), false);
+  });
+
+  test('from a report of a listing also resolves the reports of the account', async () => {
+    const { professional, owner, report } = await createListingReportContext(backend);
+    const accountReport = await createReport(professional, { targetType: 'user', targetId: owner.id });
+
+    await sendAction(report, 'suspend_user');
+
+    const { resolvedAt } = await getBody(moderator.api.get(`/moderation/reports/${accountReport.id}`));
+    assert.notEqual(resolvedAt, null);
   });
 
   test('prevents signing in', async () => {

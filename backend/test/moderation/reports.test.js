@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { ERASURE_JOB_NAME } from '../../src/services/accountErasureService.js';
 import { createApplicationContext, createJobContext } from '../factories/applicationFactory.js';
-import { createBlock } from '../factories/chatFactory.js';
+import { createBlock, createInquiry, sendMessage } from '../factories/chatFactory.js';
 import { uploadMedia } from '../factories/mediaFactory.js';
 import {
   createListingReportContext,
@@ -70,6 +70,16 @@ describe('POST /reports', () => {
     const { professional, owner } = await createJobContext(backend);
 
     assert.equal((await sendReport(owner, 'user', professional)).status, 404);
+  });
+
+  test('accepts a professional who opened a conversation only after their first message', async () => {
+    const { professional, owner, conversation } = await createInquiry(backend);
+
+    const beforeMessage = await sendReport(owner, 'user', professional);
+    await sendMessage(professional, conversation);
+    const afterMessage = await sendReport(owner, 'user', professional);
+
+    assert.deepEqual([beforeMessage.status, afterMessage.status], [404, 201]);
   });
 
   for (const [description, values] of [

@@ -12,6 +12,7 @@ for (const text of [
   'Pumpkin spice gel in shades N16 and F46',
   'Tinte negro y tatuajes en negro y gris, con Kike',
   'Dick Fagan, Ana Fagundes and Sam Dykes',
+  'Send 5pics of your work to @tranyen.nails',
   'Nigerian braids, open at night',
   'Cần thợ nail, bao lương, làm ngay, nghỉ Chủ nhật. Gặp chị Bích, chị Nga, anh Phúc hoặc cô Dung',
   '',
