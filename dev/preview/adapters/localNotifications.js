@@ -5,6 +5,8 @@ const tapListeners = new Set();
 export const localNotifications = {
   async registerChannels() {},
 
+  hasPermission: async () => globalThis.Notification?.permission === 'granted',
+
   async requestPermission() {
     return (await globalThis.Notification?.requestPermission()) === 'granted';
   },

@@ -11,7 +11,14 @@ Notifications.setNotificationHandler({
   }),
 });
 
+async function hasPermission() {
+  const { granted } = await Notifications.getPermissionsAsync();
+  return granted;
+}
+
 export const localNotifications = {
+  hasPermission,
+
   /** Creates or renames the Android channels, each `{ id, name }`. */
   async registerChannels(channels) {
     if (Platform.OS === 'android') {
@@ -29,8 +36,7 @@ export const localNotifications = {
   },
 
   async presentNotification({ identifier, channelId, title, body, target }) {
-    const { granted } = await Notifications.getPermissionsAsync();
-    if (granted) {
+    if (await hasPermission()) {
       await Notifications.scheduleNotificationAsync({
         identifier,
         content: { title, body, data: target, sound: true },

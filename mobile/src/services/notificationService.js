@@ -88,6 +88,7 @@ export function createNotificationService(coreServices) {
   return {
     ...presenter,
     presentMissedEvents,
+    hasPermission: adapters.localNotifications.hasPermission,
     requestPermission: adapters.localNotifications.requestPermission,
     startService,
   };

@@ -65,8 +65,10 @@ describe('Conversation', () => {
     expect(await screen.findByText('Read')).toBeOnTheScreen();
   });
 
-  test('a photo queued offline is sent after a restart, and its copy is deleted', async () => {
+  test('a photo queued offline is sent and deleted after an app update moves its directory', async () => {
     const { adapters } = await openConversation(professional, conversation);
+    adapters.files.copyToDocuments.mockImplementation(async (uri) => `previous-container/${uri}`);
+    adapters.files.resolveDocumentUri.mockImplementation((uri) => uri.replace('previous-container/', ''));
     setNetworkConnected(false);
     await mockPhotoSelection();
     await pressButton('Send a photo');
@@ -76,8 +78,8 @@ describe('Conversation', () => {
 
     setNetworkConnected(true);
 
-    const copyUri = await adapters.files.copyToDocuments.mock.results[0].value;
-    await waitFor(() => expect(adapters.files.deleteFile).toHaveBeenCalledWith(copyUri));
+    const [currentUri] = adapters.files.copyToDocuments.mock.lastCall;
+    await waitFor(() => expect(adapters.files.deleteFile).toHaveBeenCalledWith(currentUri));
     expect(await factories.listMessages(owner, conversation)).toMatchObject([
       { mediaId: expect.any(String) },
     ]);

@@ -41,7 +41,6 @@ export function MessageList({ rows, history, counterpartName }) {
       onEndReached={() => history.loadOlderMessages()}
       initialNumToRender={20}
       maintainVisibleContentPosition={SCROLL_ANCHOR}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={styles.content}
     />

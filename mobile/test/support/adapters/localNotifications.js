@@ -6,6 +6,7 @@ export function createLocalNotifications() {
 
   return {
     registerChannels: jest.fn(async () => {}),
+    hasPermission: jest.fn(async () => true),
     requestPermission: jest.fn(async () => true),
     presentNotification: jest.fn(async (notification) => {
       notificationsByIdentifier.set(notification.identifier, notification);
