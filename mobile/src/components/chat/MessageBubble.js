@@ -38,7 +38,7 @@ export function MessageBubble({ row, senderName, onPress, onLongPress }) {
       ]}
     >
       {photoFile ? (
-        <Image source={photoFile.uri} alt="" style={styles.photo} />
+        <Image source={photoFile.uri} accessibilityLabel="" style={styles.photo} />
       ) : (
         mediaId && <MediaImage mediaId={mediaId} size="thumbnail" style={styles.photo} />
       )}
@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
   leftTail: { borderBottomLeftRadius: radius.xs },
   rightTail: { borderBottomRightRadius: radius.xs },
   photo: { width: PHOTO_SIZE, height: PHOTO_SIZE },
-  text: { paddingHorizontal: spacing.md, paddingVertical: 10 },
+  text: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
   placeholderText: { fontStyle: 'italic' },
 });

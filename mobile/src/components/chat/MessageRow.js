@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { PhotoGallery } from '../media/PhotoGallery';
+import { ReportSheet } from '../moderation/ReportSheet';
 import { DaySeparator } from './DaySeparator';
 import { MessageBubble } from './MessageBubble';
 import { MessageSheet } from './MessageSheet';
@@ -29,7 +30,17 @@ export function MessageRow({ row, counterpartName }) {
         onLongPress={() => setOverlayName('options')}
       />
       {row.isGroupEnd && <MessageStatus status={status} timestamp={timestamp} />}
-      {overlayName === 'options' && <MessageSheet message={message} status={status} onClose={closeOverlay} />}
+      {overlayName === 'options' && (
+        <MessageSheet
+          message={message}
+          status={status}
+          onReport={() => setOverlayName('report')}
+          onClose={closeOverlay}
+        />
+      )}
+      {overlayName === 'report' && (
+        <ReportSheet targetType="message" targetId={message.id} onClose={closeOverlay} />
+      )}
       {overlayName === 'gallery' && hasStoredPhoto && (
         <PhotoGallery photos={[{ id: message.mediaId }]} initialIndex={0} onClose={closeOverlay} />
       )}

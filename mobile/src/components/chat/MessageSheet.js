@@ -1,9 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { translateError } from '../../i18n/errorMessages';
 import { getMessageText } from '../../utils/messageRows';
-import { ReportSheet } from '../moderation/ReportSheet';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
@@ -31,33 +29,22 @@ function FailedMessageActions({ message, onClose }) {
   );
 }
 
-function ReceivedMessageActions({ message, onClose }) {
+function ReceivedMessageActions({ onReport }) {
   const { t } = useTranslation('chat');
-  const [isReporting, setIsReporting] = useState(false);
-  return (
-    <>
-      <Button
-        variant="outline"
-        icon="flag-outline"
-        label={t('message.report')}
-        onPress={() => setIsReporting(true)}
-      />
-      {isReporting && <ReportSheet targetType="message" targetId={message.id} onClose={onClose} />}
-    </>
-  );
+  return <Button variant="outline" icon="flag-outline" label={t('message.report')} onPress={onReport} />;
 }
 
 const ACTIONS_BY_STATUS = { failed: FailedMessageActions, received: ReceivedMessageActions };
 
 /** Shows a message's text, which can be selected and copied here, and the actions for its `status`. */
-export function MessageSheet({ message, status, onClose }) {
+export function MessageSheet({ message, status, onReport, onClose }) {
   const { t } = useTranslation('chat');
   const Actions = message.removedAt ? undefined : ACTIONS_BY_STATUS[status];
   return (
     <Sheet
       title={t('message.options')}
       onClose={onClose}
-      actions={Actions && <Actions message={message} onClose={onClose} />}
+      actions={Actions && <Actions message={message} onReport={onReport} onClose={onClose} />}
     >
       <Text selectable>{getMessageText(t, message)}</Text>
     </Sheet>

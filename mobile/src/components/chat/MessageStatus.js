@@ -9,7 +9,7 @@ import { Text } from '../ui/Text';
 const STATUS_INDICATORS = {
   pending: { icon: 'time-outline', color: 'onSurfaceVariant' },
   sent: { icon: 'checkmark', color: 'onSurfaceVariant' },
-  read: { icon: 'checkmark-done', color: 'accent' },
+  read: { icon: 'checkmark-done', color: 'info' },
   failed: { icon: 'alert-circle', color: 'error' },
 };
 
