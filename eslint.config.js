@@ -84,6 +84,10 @@ export default [
     files: ['mobile/src/**/*.js'],
     plugins: { i18next },
     rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'react-native', importNames: ['Modal'], message: 'Use components/ui/Modal.' },
+      ],
       'i18next/no-literal-string': [
         'error',
         {

@@ -9,6 +9,7 @@ import { PdfViewer } from './adapters/PdfViewer';
 import { secureStorage } from './adapters/secureStorage';
 import { system } from './adapters/system';
 import { TileMap } from './adapters/TileMap';
+import './preview.css';
 
 const services = createServices({
   adapters: { DatePicker, files, localNotifications, PdfViewer, secureStorage, system, TileMap },

@@ -22,7 +22,7 @@ function printSummary(lanAddress) {
   console.log(`
 Chairwell is running. Ctrl-C stops everything.
 
-  Browser preview   http://localhost:${PORTS.preview}
+  Browser preview   http://localhost:${PORTS.preview}/phone.html
   Metro for phones  http://${lanAddress}:${PORTS.metro}
   API               http://${lanAddress}:${PORTS.api}
   Mail inbox        http://localhost:${PORTS.inbox}

@@ -65,16 +65,17 @@ async function listSeriousViolations(page) {
 }
 
 for (const { locale, viewport, colorSchemes } of VARIANTS) {
-  for (const { accountName, name, path, steps = [], isFullLength } of SCREENS) {
+  for (const { accountName, name, path, prepare, steps = [], isFullLength } of SCREENS) {
     test(`${name} (${locale}) has no serious accessibility violation`, async ({ seed, openApp }) => {
       const account = seed.accounts[accountName];
       await account?.api.patch('/me').send({ locale });
+      const overrides = await prepare?.(seed);
       const page = await openApp({
         account,
-        path: fillRouteParameters(path, (idName) => seed.ids[idName]),
+        path: fillRouteParameters(overrides?.path ?? path, (idName) => seed.ids[idName]),
         locale: `${locale}-US`,
         viewport,
-        storedItems: STORED_ITEMS,
+        storedItems: { ...STORED_ITEMS, ...overrides?.storedItems },
       });
       for (const step of steps) {
         await pressControl(page, typeof step === 'string' ? getTranslation(locale, step) : step);

@@ -7,7 +7,7 @@ import {
   drawShelf,
   drawTreatmentTable,
 } from './furniture.js';
-import { drawTattoo } from './portfolioMotifs.js';
+import { drawTattoo } from './motifs/bodyArtMotifs.js';
 import { drawBox, drawEllipse, fillPath, repeatShape, transformShape } from './shapes.js';
 
 // Interiors fill a 1200 x 900 canvas.

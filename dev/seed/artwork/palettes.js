@@ -58,3 +58,9 @@ export const PALETTES = [
 ];
 
 export const GOLD = '#D5A544';
+
+const SKIN_TONES = ['#E9B995', '#B87A52', '#F3CFB3', '#8A5636'];
+
+export function getSkinTone(variant) {
+  return SKIN_TONES[variant % SKIN_TONES.length];
+}

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { drawInterior } from './interiors.js';
+import { MOTIFS_BY_PROFESSION } from './motifs/index.js';
 import { PALETTES } from './palettes.js';
-import { MOTIFS_BY_PROFESSION } from './portfolioMotifs.js';
 import { drawBox, drawEllipse, fillPath, strokePath, transformShape } from './shapes.js';
 
 function getPalette(variant) {

@@ -22,3 +22,7 @@ export function fillPath(pathData, fill) {
 export function strokePath(pathData, stroke, width) {
   return `<path d="${pathData}" fill="none" stroke="${stroke}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round"/>`;
 }
+
+export function defineGradient(id, topColor, bottomColor) {
+  return `<linearGradient id="${id}" x2="0" y2="1"><stop offset="0.2" stop-color="${topColor}"/><stop offset="0.9" stop-color="${bottomColor}"/></linearGradient>`;
+}

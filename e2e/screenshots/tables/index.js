@@ -8,7 +8,7 @@ import { SETTINGS_SCREENS } from './settingsScreens.js';
 /**
  * `accountName` and the parameters of `path` come from the seed fixture. Each of `steps` is the translation key of
  * a control to press, or a pattern for its name. With `isFullLength`, the capture includes the content below the
- * viewport.
+ * viewport. `prepare(seed)` creates further data, and can return the `path` and the `storedItems` to open it with.
  */
 export const SCREENS = [
   ...AUTH_SCREENS,

@@ -1,0 +1,4 @@
+/* A native multiline TextInput grows with its text. */
+textarea {
+  field-sizing: content;
+}
