@@ -1,5 +1,5 @@
 import { useApiQuery } from './useApi';
 
-export function useListingPins(searchParams) {
-  return useApiQuery('search', '/listings/pins', { params: searchParams });
+export function useListingPins(criteria) {
+  return useApiQuery('search', '/listings/pins', { params: criteria });
 }

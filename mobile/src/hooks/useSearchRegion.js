@@ -1,27 +1,27 @@
-import { useEffect, useRef, useState } from 'react';
-import { buildRegion, wrapLongitude } from '../utils/mapGeometry';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { isInRegion, scaleRegion } from '../utils/mapGeometry';
+import { buildResultRegions } from '../utils/resultRegions';
 
-const MARGIN_FACTOR = 1.08;
-// The fraction of the visible region by which the map's centre must move to count as another area.
-const MIN_PAN_RATIO = 0.12;
+// The map shows another area once the search origin leaves this central fraction of it.
+const CENTER_FRACTION = 0.25;
 
-/** Tracks the visible `region` of the map at `mapRef`, and moves it when the search circle changes. */
-export function useSearchRegion({ lat, lng, radiusKm }) {
+/** Tracks the visible `region` of the map at `mapRef`, and moves it to the nearest `pins` of each new search. */
+export function useSearchRegion({ criteria, pins, isLoading }) {
   const mapRef = useRef(null);
   const hasMountedRef = useRef(false);
-  const searchRegion = buildRegion({ lat, lng }, radiusKm * MARGIN_FACTOR);
-  const [region, setRegion] = useState(searchRegion);
+  const { nearestRegion, fullRegion } = buildResultRegions(criteria, pins);
+  const [region, setRegion] = useState(nearestRegion);
+  const searchKey = JSON.stringify(criteria);
 
+  // `nearestRegion` is not a dependency of the effect, so that a refetch does not undo the user's pan.
+  const showNearestRegion = useEffectEvent(() => mapRef.current.showRegion(nearestRegion));
   useEffect(() => {
-    if (hasMountedRef.current) {
-      mapRef.current.showRegion(buildRegion({ lat, lng }, radiusKm * MARGIN_FACTOR));
+    if (hasMountedRef.current && !isLoading) {
+      showNearestRegion();
     }
     hasMountedRef.current = true;
-  }, [lat, lng, radiusKm]);
+  }, [searchKey, isLoading]);
 
-  const panRatio = Math.hypot(
-    (region.lat - lat) / region.latSpan,
-    wrapLongitude(region.lng - lng) / region.lngSpan,
-  );
-  return { mapRef, searchRegion, region, setRegion, hasPanned: panRatio > MIN_PAN_RATIO };
+  const hasPanned = !isInRegion(criteria, scaleRegion(region, CENTER_FRACTION));
+  return { mapRef, nearestRegion, fullRegion, region, setRegion, hasPanned };
 }

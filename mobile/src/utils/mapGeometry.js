@@ -1,9 +1,8 @@
-import { EARTH_RADIUS_KM } from '@chairwell/common/distance.js';
+import { KM_PER_LATITUDE_DEGREE } from '@chairwell/common/distance.js';
 import { TILE_SIZE_POINTS } from '@chairwell/common/mapTiles.js';
 
 // A region is a map's visible area: `{ lat, lng, latSpan, lngSpan }`, in degrees.
 
-const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
 const MAX_MERCATOR_LATITUDE = 85;
 const CIRCLE_SEGMENT_COUNT = 96;
 
@@ -19,7 +18,7 @@ export function wrapLongitude(lng) {
 /** Returns the region that contains the circle of `radiusKm` around the point. */
 export function buildRegion({ lat, lng }, radiusKm) {
   const centerLat = clampLatitude(lat);
-  const latSpan = (2 * radiusKm) / KM_PER_DEGREE;
+  const latSpan = (2 * radiusKm) / KM_PER_LATITUDE_DEGREE;
   return { lat: centerLat, lng, latSpan, lngSpan: latSpan / Math.cos((centerLat * Math.PI) / 180) };
 }
 
@@ -40,6 +39,13 @@ export function convertBoundsToRegion({ lat, lng }, [west, south, east, north]) 
 
 export function scaleRegion(region, factor) {
   return { ...region, latSpan: region.latSpan * factor, lngSpan: region.lngSpan * factor };
+}
+
+export function isInRegion({ lat, lng }, region) {
+  return (
+    Math.abs(lat - region.lat) <= region.latSpan / 2 &&
+    Math.abs(wrapLongitude(lng - region.lng)) <= region.lngSpan / 2
+  );
 }
 
 /** Returns the fractional tile zoom at which `region` fills a map that is `mapWidth` points wide. */

@@ -7,7 +7,7 @@ import { renderApp } from '../support/renderApp';
 
 setUpBackend();
 
-afterEach(() => backend.pool.query(`UPDATE listings SET status = 'closed'`));
+afterEach(() => factories.closeAllListings(backend));
 
 async function createHourlyJob({ distanceKm = 0, ...values } = {}) {
   const owner = await factories.createOwner(backend, { distanceKm });
@@ -64,11 +64,37 @@ test('a pin shows the listing’s card, which opens its detail', async () => {
 test('a cluster zooms in until its pins separate', async () => {
   await createHourlyJob({ distanceKm: 1 });
   await createHourlyJob({ distanceKm: 4 });
+  await createHourlyJob({ distanceKm: 38, payMin: 40 });
   await openMap();
 
   await pressButton('2 jobs');
 
-  expect(await screen.findAllByRole('button', { name: /^Job, / })).toHaveLength(2);
+  expect(await screen.findAllByRole('button', { name: /^Job, .*\$25/ })).toHaveLength(2);
+});
+
+test('"Show all" zooms out to a job beyond the first view', async () => {
+  const listing = await createHourlyJob();
+  const latOffsets = [0.01, 0.02, 0.03, 0.04, 0.05];
+  await factories.insertListingCopies(
+    backend,
+    listing,
+    latOffsets.map((offset) => ({ lat: listing.lat + offset })),
+  );
+  await createHourlyJob({ distanceKm: 38, payMin: 40 });
+  await openMap();
+
+  await pressButton('Show all (7)');
+
+  expect(await screen.findByText('$40/hr')).toBeOnTheScreen();
+});
+
+test('a pin on the origin replaces the origin marker', async () => {
+  await createHourlyJob({ distanceKm: 0 });
+
+  await openMap();
+
+  await findPin(/^Job, /);
+  expect(screen.queryByLabelText('Search location')).toBeNull();
 });
 
 test('listings on one point open as a list', async () => {
@@ -107,7 +133,7 @@ test('the map says when it shows only the nearest pins', async () => {
 
   await openMap();
 
-  expect(await findPin('500 jobs')).toBeOnTheScreen();
+  expect(await findPin('500 jobs')).toHaveTextContent(/\+499$/);
   expect(screen.getByText(/^Showing the nearest 500/)).toBeOnTheScreen();
 });
 

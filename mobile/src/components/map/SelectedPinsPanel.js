@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     left: spacing.sm,
     right: spacing.sm,
     bottom: spacing.xxl,
-    maxHeight: '62%',
+    maxHeight: '72%',
     overflow: 'hidden',
     borderRadius: radius.xl,
     borderWidth: StyleSheet.hairlineWidth,

@@ -10,7 +10,7 @@ export function SearchResults({ criteria }) {
       <SearchToolbar criteria={criteria} />
       {isMapVisible ? (
         <ListingsMap
-          searchParams={criteria}
+          criteria={criteria}
           onSearchArea={({ lat, lng }) => updateSearch({ origin: { label: '', lat, lng } })}
         />
       ) : (
