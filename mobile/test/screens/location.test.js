@@ -7,7 +7,7 @@ import { panMap } from '../support/map';
 import { renderApp } from '../support/renderApp';
 
 jest.mock('expo-location', () => ({
-  Accuracy: { Balanced: 3 },
+  Accuracy: { Balanced: 3, High: 4 },
   getCurrentPositionAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
 }));
@@ -18,7 +18,9 @@ const ADDRESS = '1100 S Lamar Blvd, Austin, TX 78704';
 
 beforeEach(() => {
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true, status: 'granted' });
-  Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 30.2555, longitude: -97.7625 } });
+  Location.getCurrentPositionAsync.mockResolvedValue({
+    coords: { latitude: 30.2555, longitude: -97.7625, accuracy: 12 },
+  });
 });
 
 async function openBusinessSetup() {
@@ -132,6 +134,17 @@ describe('moving the pin', () => {
     await screen.findByText('The pin is now at your location');
 
     expect(await saveBusiness(account)).toMatchObject({ addressLabel: ADDRESS, lat: 30.2555, lng: -97.7625 });
+  });
+
+  test('an approximate device location asks for precise location', async () => {
+    Location.getCurrentPositionAsync.mockResolvedValue({
+      coords: { latitude: 30.27, longitude: -97.78, accuracy: 2000 },
+    });
+    await openMovePinSheet();
+
+    await pressButton('Use my current location');
+
+    expect(await screen.findByText(/only approximate. Allow precise location/)).toBeOnTheScreen();
   });
 
   test('a point far from the address cannot be confirmed', async () => {

@@ -7,8 +7,10 @@ import { Button } from '../ui/Button';
 import { Column } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 
+const PERMISSION_ERROR_CODES = ['location_denied', 'location_approximate'];
+
 /** Calls `onLocate({ lat, lng })`, or explains why it cannot, followed by `fallbackHint`. */
-export function DeviceLocationButton({ fallbackHint, isPending, onLocate }) {
+export function DeviceLocationButton({ fallbackHint, isExact, isPending, onLocate }) {
   const { t } = useTranslation('location');
   const { system } = useServices().adapters;
   const positionRequest = useMutation({ mutationFn: readDeviceCoordinates });
@@ -22,13 +24,13 @@ export function DeviceLocationButton({ fallbackHint, isPending, onLocate }) {
         label={t('useDeviceLocation')}
         isPending={isPending || positionRequest.isPending}
         onPress={() =>
-          positionRequest.mutate(undefined, { onSuccess: (coordinates) => onLocate(coordinates) })
+          positionRequest.mutate({ isExact }, { onSuccess: (coordinates) => onLocate(coordinates) })
         }
       />
       {error && (
         <Notice role="alert" tone="warning" message={`${translateError(t, error)} ${fallbackHint}`} />
       )}
-      {error?.code === 'location_denied' && (
+      {PERMISSION_ERROR_CODES.includes(error?.code) && (
         <Button variant="ghost" label={t('common:actions.openSettings')} onPress={system.openSettings} />
       )}
     </Column>

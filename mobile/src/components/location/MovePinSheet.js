@@ -65,7 +65,7 @@ export function MovePinSheet({ location, onMove, onClose }) {
       >
         <AddressPin />
       </BaseMap>
-      <DeviceLocationButton fallbackHint={t('movePin.dragInstead')} onLocate={handleLocate} />
+      <DeviceLocationButton isExact fallbackHint={t('movePin.dragInstead')} onLocate={handleLocate} />
     </Sheet>
   );
 }
