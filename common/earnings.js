@@ -46,7 +46,7 @@ const LINE_BUILDERS = {
   rent: ({ rate, rentPeriod, weeklyDays, weeklySales, productChargePercent, supplyCostPercent }) => {
     const quantity = rentPeriod === 'day' ? weeklyDays : RENT_PERIODS_PER_WEEK[rentPeriod];
     return [
-      { type: 'sales', percent: 100, baseAmount: weeklySales, amount: weeklySales },
+      { type: 'sales', amount: weeklySales },
       { type: 'rent', rate, rentPeriod, quantity, amount: -rate * quantity },
       buildCostLine('supplies', supplyCostPercent, weeklySales),
       buildCostLine('productCharge', productChargePercent, weeklySales),
@@ -78,6 +78,11 @@ function computeBreakdown(listing, inputs, rate) {
 export function listStatedRates(listing) {
   const rates = listing.kind === 'rental' ? [listing.rentAmount] : [listing.payMin, listing.payMax];
   return [...new Set(rates.filter(Boolean))];
+}
+
+/** Returns whether `listing` states only its highest pay or its lowest rent, so that its estimate is a maximum. */
+export function isEstimateUpperBound({ kind, payType, payMin, payMax }) {
+  return kind === 'job' && (payType === 'rent' ? payMax : payMin) === null;
 }
 
 /**

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { computeBreakEvenSales, listBreakEvenPairs } from '../breakEven.js';
-import { estimateWeeklyEarnings } from '../earnings.js';
+import { estimateWeeklyEarnings, isEstimateUpperBound } from '../earnings.js';
 
 const INPUTS = { weeklySales: 1500, weeklyTips: 0, weeklyHours: 40, weeklyDays: 5, supplyCostPercent: 10 };
 
@@ -69,6 +69,19 @@ describe('weekly earnings at $1,500 of sales, 40 hours, 5 days and 10% supplies'
       ['sales 1500', 'rent -300', 'supplies -150'],
     );
   });
+});
+
+describe('isEstimateUpperBound', () => {
+  for (const [payType, payMin, payMax, expected] of [
+    ['hourly', null, 25, true],
+    ['hourly', 20, null, false],
+    ['rent', 200, null, true],
+    ['rent', null, 300, false],
+  ]) {
+    test(`is ${expected} for ${payType} from ${payMin} to ${payMax}`, () => {
+      assert.equal(isEstimateUpperBound({ kind: 'job', payType, payMin, payMax }), expected);
+    });
+  }
 });
 
 describe('break-even sales against a $300 weekly rental with 10% supplies', () => {

@@ -1,4 +1,4 @@
-import { getPayType } from '@chairwell/common/earnings.js';
+import { isEstimateUpperBound } from '@chairwell/common/earnings.js';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from './useFormatters';
 
@@ -13,10 +13,13 @@ export function useEarningsText(currency) {
 
   function formatEstimate(listing, { low, high }) {
     if (low.total !== high.total) {
-      return t('range', { low: formatAmount(low.total), high: formatAmount(high.total) });
+      return t('range', {
+        low: formatAmount(Math.round(low.total)),
+        high: formatAmount(Math.round(high.total)),
+      });
     }
-    const isUpperBound = getPayType(listing) !== 'rent' && listing.payMin === null;
-    return isUpperBound ? t('upTo', { amount: formatAmount(high.total) }) : formatAmount(low.total);
+    const amount = formatAmount(low.total);
+    return isEstimateUpperBound(listing) ? t('upTo', { amount }) : amount;
   }
 
   /** Returns the arithmetic behind a line's amount, or null if there is none. */

@@ -1,4 +1,4 @@
-import { estimateWeeklyEarnings, roundToCents } from '@chairwell/common/earnings.js';
+import { estimateWeeklyEarnings, isEstimateUpperBound, roundToCents } from '@chairwell/common/earnings.js';
 import { useTranslation } from 'react-i18next';
 import { useEarningsText } from '../../hooks/useEarningsText';
 import { Card } from '../ui/Card';
@@ -39,6 +39,7 @@ export function ComparisonTable({ listings, inputs, currency }) {
     const otherColumns = columns.filter((column) => column.estimate && column.listing !== listing);
     const isHighest =
       otherColumns.length > 0 &&
+      !isEstimateUpperBound(listing) &&
       otherColumns.every((column) => column.estimate.high.total < estimate.low.total);
     return isHighest ? { text, caption: t('comparison.highest'), color: 'success' } : { text };
   }
