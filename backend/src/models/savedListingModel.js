@@ -47,7 +47,8 @@ export function findSavedListings(database, { userId, sortKey, rowCount }) {
   return queryRows(
     database,
     sql`
-      SELECT ${LISTING_CARD_COLUMNS}, saved.created_at AS saved_at
+      SELECT ${LISTING_CARD_COLUMNS}, saved.created_at AS saved_at,
+        ${buildListingReadableCondition(userId)} AS is_readable
       FROM saved_listings AS saved
       JOIN listings ON listings.id = saved.listing_id
       JOIN businesses ON businesses.id = listings.business_id

@@ -2,11 +2,18 @@ import { areCriteriaEqual, MAX_SAVED_SEARCHES } from '@chairwell/common/searchCr
 import { runInTransaction } from '../models/database.js';
 import { deleteSavedSearch, findSavedSearches, insertSavedSearch } from '../models/savedSearchModel.js';
 import { ApiError, NotFoundError } from '../utils/apiError.js';
+import { reverseGeocode } from './geocodeService.js';
 import { lockUserWithRole } from './roleService.js';
 
+async function findLocationLabel(dependencies, { lat, lng }) {
+  const location = await reverseGeocode(dependencies, { lat, lng });
+  return location?.label ?? '';
+}
+
 /** Returns `{ savedSearch, isCreated }`. Repeating the `criteria` of a saved search returns that search. */
-export function saveSearch({ pool }, { userId, locationLabel, criteria }) {
-  return runInTransaction(pool, async (transaction) => {
+export async function saveSearch(dependencies, { userId, locationLabel: requestedLabel, criteria }) {
+  const locationLabel = requestedLabel || (await findLocationLabel(dependencies, criteria));
+  return runInTransaction(dependencies.pool, async (transaction) => {
     // The user lock serializes concurrent saves, so that they create no duplicate and keep to the limit.
     await lockUserWithRole(transaction, { userId, role: 'pro' });
     const savedSearches = await findSavedSearches(transaction, userId);

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { createAccount } from '../factories/accountFactory.js';
 import { createBlock } from '../factories/chatFactory.js';
 import { createJobListing, createOwner } from '../factories/listingFactory.js';
+import { createProfessional } from '../factories/profileFactory.js';
 import { createSavedListing, insertListingCopies } from '../factories/searchFactory.js';
 import { getBody } from '../support/getBody.js';
 import { setUpBackend } from '../support/setUpBackend.js';
@@ -62,6 +63,17 @@ test('a closed listing stays saved, with isVisible false', async () => {
   await getBody(owner.api.put(`/listings/${listing.id}/status`).send({ status: 'closed' }));
 
   assert.equal((await getSavedPage(professional)).items[0].isVisible, false);
+});
+
+test('a closed listing has isReadable true for a professional who asked about it', async () => {
+  const professional = await createProfessional(backend);
+  const listing = await createJobListing(owner);
+  await createSavedListing(professional, listing);
+  await getBody(professional.api.post('/conversations').send({ listingId: listing.id }));
+
+  await getBody(owner.api.put(`/listings/${listing.id}/status`).send({ status: 'closed' }));
+
+  assert.equal((await getSavedPage(professional)).items[0].isReadable, true);
 });
 
 for (const assignment of [`status = 'closed', removed_at = now()`, 'is_hidden = true']) {

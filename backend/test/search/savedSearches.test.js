@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createAccount } from '../factories/accountFactory.js';
 import { buildCriteria, createSavedSearch } from '../factories/searchFactory.js';
+import { GAZETTEER_TEMPLATE } from '../support/gazetteerTemplate.js';
 import { getBody } from '../support/getBody.js';
 import { setUpBackend } from '../support/setUpBackend.js';
 
-const backend = await setUpBackend();
+const backend = await setUpBackend({ template: GAZETTEER_TEMPLATE });
 
 function postSavedSearch(account, criteria) {
   return account.api.post('/saved-searches').send(buildCriteria(criteria));
@@ -28,6 +29,15 @@ test('a saved search keeps its label and its non-empty criteria', async () => {
   const [savedSearch] = await listSavedSearches(professional);
   assert.equal(savedSearch.locationLabel, 'Austin, TX');
   assert.deepEqual(savedSearch.criteria, buildCriteria({ profession: ['barber'] }));
+});
+
+test('a search without locationLabel is labelled with its city', async () => {
+  const savedSearch = await createSavedSearch(await createAccount(backend, { role: 'pro' }), {
+    lat: 30.52,
+    lng: -97.67,
+  });
+
+  assert.equal(savedSearch.locationLabel, 'Round Rock, TX');
 });
 
 test('saving equal criteria returns the existing search with status 200', async () => {

@@ -4,6 +4,13 @@ export const SEARCH_SCREENS = [
   { name: 'home', accountName: 'professional', path: '/home' },
   { name: 'home-rentals', accountName: 'professional', path: '/home', steps: ['search:kinds.rental'] },
   { name: 'home-map', accountName: 'professional', path: '/home', steps: ['search:toolbar.showMap'] },
+  {
+    name: 'map-selection',
+    accountName: 'professional',
+    path: '/home',
+    steps: ['search:toolbar.showMap', /^2 (jobs|empleos|việc làm)$/],
+  },
+  { name: 'search-radius', accountName: 'professional', path: '/home', steps: [/: 25/] },
   { name: 'search-origin', accountName: 'professional', path: '/home', steps: [/Austin, TX/] },
   {
     name: 'job-filters',
@@ -21,6 +28,13 @@ export const SEARCH_SCREENS = [
   },
   { name: 'job', accountName: 'professional', path: '/listings/:jobId', isFullLength: true },
   { name: 'rental', accountName: 'professional', path: '/listings/:rentalId', isFullLength: true },
+  { name: 'applied-job', accountName: 'professional', path: '/listings/:appliedJobId' },
+  {
+    name: 'earnings-inputs',
+    accountName: 'professional',
+    path: '/listings/:rentalId',
+    steps: ['earnings:inputs.edit'],
+  },
   { name: 'saved', accountName: 'professional', path: '/saved' },
   { name: 'saved-searches', accountName: 'professional', path: '/saved', steps: ['saved:searches.title'] },
   {

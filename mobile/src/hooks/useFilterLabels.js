@@ -14,7 +14,7 @@ export function useFilterLabels(criteria) {
   );
   return [
     ...enumLabels,
-    minPay && t('searches.minPay', { amount: formatNumber(minPay) }),
+    minPay && t(`searches.minPay.${criteria.payType[0]}`, { amount: formatNumber(minPay) }),
     maxWeeklyRent && t('searches.maxWeeklyRent', { amount: formatNumber(maxWeeklyRent) }),
     availableBy && t('searches.availableBy', { date: formatDate(availableBy) }),
     formatDateRange(startDate, endDate),

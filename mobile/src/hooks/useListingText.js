@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatISO } from 'date-fns/formatISO';
+import { formatToday } from '../utils/formatToday';
 import { useFormatters } from './useFormatters';
 
 export function useListingText() {
@@ -20,8 +20,8 @@ export function useListingText() {
   }
 
   function formatAvailability({ availableFrom, availableUntil }) {
-    const today = formatISO(new Date(), { representation: 'date' });
-    return formatDateRange(availableFrom > today ? availableFrom : null, availableUntil) ?? t('dates.now');
+    const startDate = availableFrom > formatToday() ? availableFrom : null;
+    return formatDateRange(startDate, availableUntil) ?? t('dates.now');
   }
 
   return { formatAvailability, formatDateRange };

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { backend, factories, setUpBackend } from '../support/backend';
 import { findHeading, pickDate, pressButton, selectOption } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -74,6 +74,18 @@ describe('Listing detail', () => {
     expect(await screen.findByDisplayValue(/My dates: Jun 15, \d+ – Jun 17/)).toBeOnTheScreen();
   });
 
+  test('Request info omits filter dates that have passed', async () => {
+    const listing = await factories.createRentalListing(owner);
+    const { searchStore } = await renderApp({ account: professional, path: `/listings/${listing.id}` });
+    await act(() =>
+      searchStore.getState().updateSearch({ kind: 'rental', filters: { endDate: '2020-06-17' } }),
+    );
+
+    await pressButton('Request info');
+
+    expect(await screen.findByDisplayValue(/when I could see it\.$/)).toBeOnTheScreen();
+  });
+
   test('the owner gets Manage instead of the actions of a professional', async () => {
     const listing = await factories.createJobListing(owner);
 
@@ -108,13 +120,14 @@ describe('Saved', () => {
     expect(await findHeading('Nothing saved yet')).toBeOnTheScreen();
   });
 
-  test('a closed listing is marked as ended', async () => {
+  test('a closed listing is marked as ended instead of linking to its detail', async () => {
     await factories.createSavedListing(professional, await factories.createJobListing(owner));
     await factories.closeAllListings(backend);
 
     await renderApp({ account: professional, path: '/saved' });
 
     expect(await screen.findByText('Ended')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Ended/ })).toBeNull();
   });
 
   test('the empty state of Home saves the search', async () => {

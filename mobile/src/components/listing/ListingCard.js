@@ -18,17 +18,20 @@ export function ListingCard({ listing }) {
   const { user } = useSession();
   const { formatAge, formatDistance } = useFormatters();
   const { formatPay } = usePayText();
-  const { distanceKm, publishedAt } = listing;
+  const { distanceKm, publishedAt, isReadable = true } = listing;
   const age = formatAge(publishedAt);
 
   return (
     <View>
-      <Card onPress={() => router.push(`/listings/${listing.id}`)} style={styles.card}>
+      <Card
+        onPress={isReadable ? () => router.navigate(`/listings/${listing.id}`) : undefined}
+        style={styles.card}
+      >
         <MediaImage
           mediaId={listing.coverMediaId}
           size="thumbnail"
           fallbackIcon={getListingIcon(listing)}
-          style={styles.photo}
+          style={[styles.photo, !listing.isVisible && styles.endedPhoto]}
         />
         <Column isFlexible gap="xs">
           <View style={styles.heading}>
@@ -59,6 +62,7 @@ export function ListingCard({ listing }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: spacing.sm + spacing.xxs },
   photo: { width: '29%', maxWidth: 160, borderRadius: radius.md },
+  endedPhoto: { opacity: 0.4 },
   heading: { paddingRight: spacing.xxxl },
   heart: { position: 'absolute', top: 0, right: 0 },
 });

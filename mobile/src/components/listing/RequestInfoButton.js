@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useListingText } from '../../hooks/useListingText';
 import { useSearchState } from '../../hooks/useSearch';
+import { formatToday } from '../../utils/formatToday';
 import { MessageButton } from '../chat/MessageButton';
 
 /** Opens the conversation with a question filled in, including the dates of the Rentals filter. */
@@ -8,7 +9,8 @@ export function RequestInfoButton({ listing }) {
   const { t } = useTranslation('listing');
   const { formatDateRange } = useListingText();
   const { startDate, endDate } = useSearchState().filtersByKind.rental;
-  const dates = formatDateRange(startDate, endDate);
+  // The filter is stored, so it can outlast the trip.
+  const dates = endDate && endDate < formatToday() ? null : formatDateRange(startDate, endDate);
   return (
     <MessageButton
       listingId={listing.id}

@@ -22,6 +22,7 @@ export function HomeHeader() {
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
   const { kind, updateSearch } = useSearchState();
+  const isShortScreen = height / fontScale < MIN_HEIGHT_WITH_HEADING;
   return (
     <LinearGradient
       colors={[colors.headerGradientStart, colors.headerGradientEnd]}
@@ -31,11 +32,9 @@ export function HomeHeader() {
         <OriginPill />
         <NotificationBell fill="surface" />
       </Row>
-      {height / fontScale >= MIN_HEIGHT_WITH_HEADING && (
-        <Text variant="display" role="heading">
-          {t(`heading.${kind}`)}
-        </Text>
-      )}
+      <Text variant="display" role="heading" style={isShortScreen && styles.screenReaderOnly}>
+        {t(`heading.${kind}`)}
+      </Text>
       <KeywordField />
       <SegmentedControl
         label={t('kindLabel')}
@@ -57,4 +56,5 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.xl,
   },
   topRow: { justifyContent: 'space-between' },
+  screenReaderOnly: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
 });

@@ -22,6 +22,7 @@ export function JobFilterFields({ control }) {
         <FormAmountField
           control={control}
           name="minPay"
+          icon="cash-outline"
           label={t(`filters.minPay.${payTypes[0]}`)}
           isPercent={payTypes[0] === 'commission'}
         />

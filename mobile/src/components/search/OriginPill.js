@@ -19,9 +19,9 @@ export function OriginPill() {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = origin ? origin.label || t('origin.mapArea') : profile?.placeLabel || t('origin.profile');
 
-  function handleSelect(location) {
+  function handleProfileSelect() {
     setIsSheetOpen(false);
-    updateSearch({ origin: location });
+    updateSearch({ origin: null });
   }
 
   return (
@@ -40,8 +40,8 @@ export function OriginPill() {
       {isSheetOpen && (
         <LocationSheet
           title={t('origin.title')}
-          biasCoordinates={profile && { lat: profile.lat, lng: profile.lng }}
-          onSelect={handleSelect}
+          biasCoordinates={profile}
+          onSelect={(location) => updateSearch({ origin: location })}
           onClose={() => setIsSheetOpen(false)}
         >
           <MenuRow
@@ -49,7 +49,7 @@ export function OriginPill() {
             tone="accent"
             label={t('origin.profile')}
             description={profile?.placeLabel}
-            onPress={() => handleSelect(null)}
+            onPress={handleProfileSelect}
           />
         </LocationSheet>
       )}
