@@ -38,6 +38,10 @@ const instagramHandleSchema = z
     buildIssue('invalid_instagram_handle', 'instagramHandle must be a username or a profile URL'),
   );
 
+const yearsExperienceSchema = z
+  .custom(Number.isInteger, buildIssue('invalid_year_count', 'yearsExperience must be an integer'))
+  .pipe(z.number().min(0).max(MAX_YEARS_EXPERIENCE));
+
 const requiredNameSchema = buildTextSchema({ minLength: 1, maxLength: MAX_NAME_LENGTH });
 const optionalNameSchema = buildTextSchema({ maxLength: MAX_NAME_LENGTH });
 
@@ -53,7 +57,7 @@ export const profileSchema = z.object({
   primaryProfession: z.enum(PROFESSIONS),
   professions: buildEnumSetSchema(PROFESSIONS).default([]),
   customProfessionLabel: optionalNameSchema.nullable().default(null),
-  yearsExperience: z.int().min(0).max(MAX_YEARS_EXPERIENCE).nullable().default(null),
+  yearsExperience: yearsExperienceSchema.nullable().default(null),
   bio: buildTextSchema({ maxLength: MAX_BIO_LENGTH }).default(''),
   lat: latitudeSchema,
   lng: longitudeSchema,

@@ -79,7 +79,7 @@ describe('PUT /me/profile', () => {
     ['displayName', 'Ma\0ya', 'invalid_character'],
     ['primaryProfession', 'pilot', 'invalid'],
     ['bio', 'x'.repeat(1001), 'too_long'],
-    ['yearsExperience', 2.5, 'invalid'],
+    ['yearsExperience', 2.5, 'invalid_year_count'],
     ['yearsExperience', -1, 'too_small'],
     ['lat', 91, 'too_big'],
     ['radiusKm', 201, 'too_big'],

@@ -5,5 +5,32 @@ export const PROFILE_SCREENS = [
   { name: 'gallery', accountName: 'professional', path: '/profile', steps: [/Copper gloss/] },
   { name: 'edit-profile', accountName: 'professional', path: '/edit-profile', isFullLength: true },
   { name: 'edit-portfolio', accountName: 'professional', path: '/edit-portfolio' },
+  { name: 'profile-setup-errors', accountName: 'withoutProfile', path: '/', steps: ['profile:setup.submit'] },
+  { name: 'photo-sheet', accountName: 'professional', path: '/edit-portfolio', steps: [/Copper gloss/] },
+  {
+    name: 'photo-deletion',
+    accountName: 'professional',
+    path: '/edit-portfolio',
+    steps: [/Copper gloss/, 'media:deletion.portfolio.action'],
+  },
+  {
+    name: 'file-sources',
+    accountName: 'professional',
+    path: '/edit-profile',
+    steps: ['profile:documents.addCertification'],
+  },
+  {
+    name: 'camera-denied',
+    accountName: 'professional',
+    path: '/edit-portfolio',
+    steps: ['media:addPhotos', 'media:source.camera'],
+  },
+  { name: 'license-sheet', accountName: 'professional', path: '/edit-profile', steps: [/Texas/] },
+  {
+    name: 'spoken-languages',
+    accountName: 'professional',
+    path: '/edit-profile',
+    steps: ['profile:fields.chooseLanguages'],
+  },
   { name: 'professional-profile', accountName: 'owner', path: '/profiles/:professionalId' },
 ];

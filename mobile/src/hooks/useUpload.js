@@ -14,9 +14,11 @@ export function useUpload(upload, onUploaded) {
   const { mediaService, queryClient } = useServices();
   const [progress, setProgress] = useState(0);
   const [attemptCount, setAttemptCount] = useState(1);
-  const { mutate, error } = useMutation({
+  const { mutate, error, isPaused } = useMutation({
     mutationFn: (signal) => mediaService.uploadFile({ ...upload, signal, onProgress: setProgress }),
     onSuccess: () => invalidateResources(queryClient, MEDIA_RESOURCES),
+    // Offline, the queued files wait for the connection, so that each does not need its own retry.
+    networkMode: 'online',
     // Mutations with one scope run in sequence, so the server appends files in the order they were selected.
     scope: { id: `upload-${upload.kind}` },
   });
@@ -33,5 +35,5 @@ export function useUpload(upload, onUploaded) {
     setAttemptCount(attemptCount + 1);
   }
 
-  return { progress, error, retryUpload };
+  return { progress, isQueued: isPaused, error, retryUpload };
 }

@@ -29,7 +29,7 @@ export async function pickLibraryPhotos(maxCount) {
   });
   const results = [];
   for (const [index, asset] of (assets ?? []).entries()) {
-    // The fallback picker of older Android versions ignores `selectionLimit`.
+    // Some content providers report no size. The server then checks the compressed file.
     const error =
       index < maxCount ? findSizeViolation('image', asset.fileSize ?? 0) : { code: 'selection_too_large' };
     results.push(error ? { error } : await compressAsset(asset));

@@ -1,6 +1,7 @@
 import { BYTES_PER_MEGABYTE } from '@chairwell/common/limits.js';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { backend, factories, setUpBackend } from '../support/backend';
+import { setNetworkConnected } from '../support/fakeNetInfo';
 import { fillField, findHeading, pressButton } from '../support/interactions';
 import { mockCamera, mockPdfSelection, mockPhotoSelection } from '../support/pickers';
 import { renderApp } from '../support/renderApp';
@@ -86,6 +87,17 @@ describe('a failed upload', () => {
     expect(screen.getByLabelText('Bio')).toHaveDisplayValue('Curly cuts');
   });
 
+  test('files that are queued when the connection drops are sent when it returns', async () => {
+    await openEditor({ path: '/profile' });
+    await addPhotos([{}, {}]);
+    setNetworkConnected(false);
+    await waitFor(() => expect(screen.getAllByText('Waiting to upload…')).toHaveLength(2));
+
+    setNetworkConnected(true);
+
+    expect(await findButton('Photo 2 of 2')).toBeOnTheScreen();
+  });
+
   test('a PDF that needs a password is refused with that cause', async () => {
     await openEditor({ path: '/edit-profile' });
     await mockPdfSelection({ contents: await factories.createPdf({ userPassword: 'secret' }) });
@@ -165,6 +177,30 @@ describe('portfolio', () => {
 
     expect(await findHeading('Photo 3 of 3')).toBeOnTheScreen();
     expect(screen.getByText('Braids')).toBeOnTheScreen();
+  });
+});
+
+describe('carousel', () => {
+  async function touchFirstPhoto({ startX, endX }) {
+    const owner = await factories.createOwner(backend);
+    const photo = await factories.uploadMedia(owner, { kind: 'business' });
+    const business = await factories.createBusiness(owner, { photoMediaIds: [photo.id] });
+    await renderApp({ account: owner, path: `/businesses/${business.id}` });
+    const button = await findButton('Photo 1 of 1');
+    fireEvent(button, 'pressIn', { nativeEvent: { pageX: startX } });
+    fireEvent.press(button, { nativeEvent: { pageX: endX } });
+  }
+
+  test('a tap opens the gallery', async () => {
+    await touchFirstPhoto({ startX: 200, endX: 203 });
+
+    expect(screen.getByRole('heading', { name: 'Photo' })).toBeOnTheScreen();
+  });
+
+  test('a swipe does not open the gallery', async () => {
+    await touchFirstPhoto({ startX: 200, endX: 80 });
+
+    expect(screen.queryByRole('heading', { name: 'Photo' })).toBeNull();
   });
 });
 

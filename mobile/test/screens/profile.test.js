@@ -92,6 +92,14 @@ describe('Profile setup', () => {
 });
 
 describe('Edit profile', () => {
+  test('saving returns to Home', async () => {
+    await openProfileEditor();
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('radio', { name: 'Jobs' })).toBeOnTheScreen();
+  });
+
   test('the Profile tab shows the saved changes', async () => {
     await openProfileEditor();
     await fillField('Years of experience', '7');
@@ -101,6 +109,7 @@ describe('Edit profile', () => {
 
     await pressButton('Save');
 
+    fireEvent.press(await screen.findByRole(/^(button|tab)$/, { name: 'Profile' }));
     expect(await screen.findByText('7 years of experience')).toBeOnTheScreen();
     expect(screen.getByText('Vietnamese')).toBeOnTheScreen();
   });

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { pickLibraryPhotos, pickPdf } from '../../src/services/filePickers';
 import { compressImage } from '../../src/services/imageCompression';
 import { createManipulatorContext, ImageManipulator } from '../support/fakeImageManipulator';
@@ -30,15 +31,26 @@ test.each([
 
 test.each([
   ['image/heic', 'image/jpeg'],
-  ['image/png', 'image/png'],
+  ['image/png', Platform.select({ android: 'image/png', ios: 'image/jpeg' })],
 ])('compressImage encodes %s as %s', async (mimeType, expectedMimeType) => {
   expect(await compressImage({ ...PHOTO_ASSET, mimeType })).toMatchObject({ mimeType: expectedMimeType });
 });
 
-test('a cancelled selection has no results', async () => {
-  launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+describe.each([
+  ['pickLibraryPhotos', () => pickLibraryPhotos(5), launchImageLibraryAsync],
+  ['pickPdf', pickPdf, getDocumentAsync],
+])('%s', (functionName, pickFiles, launchPicker) => {
+  test('a cancelled selection has no results', async () => {
+    launchPicker.mockResolvedValue({ canceled: true, assets: null });
 
-  expect(await pickLibraryPhotos(5)).toEqual([]);
+    expect(await pickFiles()).toEqual([]);
+  });
+
+  test('a file without a reported size is accepted', async () => {
+    launchPicker.mockResolvedValue({ assets: [{ uri: 'file:///cache/1' }] });
+
+    expect(await pickFiles()).toMatchObject([{ file: { uri: 'file:///cache/1' } }]);
+  });
 });
 
 test('photos beyond maxCount are refused', async () => {

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ProfileForm } from '../../components/profile/ProfileForm';
 import { Header } from '../../components/ui/Header';
@@ -5,7 +6,6 @@ import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { useOwnProfile } from '../../hooks/useProfile';
 import { useToast } from '../../hooks/useToast';
-import { navigateBack } from '../../utils/navigation';
 
 export default function EditProfileScreen() {
   const { t } = useTranslation('profile');
@@ -14,7 +14,7 @@ export default function EditProfileScreen() {
 
   function handleSaved() {
     showSuccess(t('edit.saved'));
-    navigateBack();
+    router.dismissTo('/home');
   }
 
   return (

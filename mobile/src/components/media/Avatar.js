@@ -1,17 +1,9 @@
 import { useTheme } from '../../context/ThemeContext';
 import { radius } from '../../theme';
+import { getInitials } from '../../utils/initials';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { MediaImage } from './MediaImage';
-
-function getInitials(name) {
-  // Destructuring reads a whole code point, whereas `word[0]` would split an emoji.
-  const initials = name
-    .trim()
-    .split(/\s+/)
-    .map(([initial]) => initial);
-  return [initials.shift(), initials.pop()].join('').toUpperCase();
-}
 
 export function Avatar({ mediaId, name, size = 48 }) {
   const { colors } = useTheme();

@@ -35,6 +35,8 @@ export function CameraViewfinder({ onCapture }) {
         ref={cameraRef}
         facing={isFrontFacing ? 'front' : 'back'}
         flash={isFlashOn ? 'on' : 'off'}
+        // Otherwise iOS saves a landscape picture sideways while the phone's rotation lock is on.
+        responsiveOrientationWhenOrientationLocked
         onCameraReady={() => setIsReady(true)}
         onMountError={handleError}
         style={styles.camera}

@@ -7,7 +7,7 @@ import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { FullScreenModal } from './FullScreenModal';
-import { MediaImage } from './MediaImage';
+import { ProgressiveImage } from './ProgressiveImage';
 
 /** A full-screen viewer with swipe and zoom. Each of `photos` is `{ id, caption? }`. */
 export function PhotoGallery({ photos, initialIndex = 0, title, onClose }) {
@@ -25,6 +25,13 @@ export function PhotoGallery({ photos, initialIndex = 0, title, onClose }) {
     setIndex(nextIndex);
   }
 
+  function handleSwipe(direction) {
+    const isZoomed = galleryRef.current.getState().scale > 1;
+    if (direction === 'down' && !isZoomed) {
+      onClose();
+    }
+  }
+
   return (
     <FullScreenModal title={title ?? defaultTitle} onClose={onClose}>
       <Column isFlexible onLayout={(event) => setSize(event.nativeEvent.layout)}>
@@ -36,7 +43,7 @@ export function PhotoGallery({ photos, initialIndex = 0, title, onClose }) {
           windowSize={3}
           keyExtractor={(photo) => photo.id}
           renderItem={(photo) => (
-            <MediaImage
+            <ProgressiveImage
               mediaId={photo.id}
               contentFit="contain"
               // Zooming needs the pixels that downscaling to the view's size would discard.
@@ -45,35 +52,38 @@ export function PhotoGallery({ photos, initialIndex = 0, title, onClose }) {
             />
           )}
           onIndexChange={setIndex}
+          onSwipe={handleSwipe}
         />
       </Column>
-      <Row style={styles.footer}>
-        {hasSeveralPhotos && (
-          <IconButton
-            icon="chevron-back"
-            label={t('gallery.previous')}
-            disabled={index === 0}
-            onPress={() => showPhoto(index - 1)}
-          />
-        )}
+      <Column gap="sm" style={styles.footer}>
         <Text align="center" aria-live="polite" style={styles.caption}>
           {photos[index]?.caption}
         </Text>
         {hasSeveralPhotos && (
-          <IconButton
-            icon="chevron-forward"
-            label={t('gallery.next')}
-            disabled={index === photos.length - 1}
-            onPress={() => showPhoto(index + 1)}
-          />
+          <Row style={styles.buttons}>
+            <IconButton
+              icon="chevron-back"
+              label={t('gallery.previous')}
+              disabled={index === 0}
+              onPress={() => showPhoto(index - 1)}
+            />
+            <IconButton
+              icon="chevron-forward"
+              label={t('gallery.next')}
+              disabled={index === photos.length - 1}
+              onPress={() => showPhoto(index + 1)}
+            />
+          </Row>
         )}
-      </Row>
+      </Column>
     </FullScreenModal>
   );
 }
 
 const styles = StyleSheet.create({
   photo: { backgroundColor: 'transparent' },
-  footer: { minHeight: 76, padding: spacing.lg },
-  caption: { flex: 1 },
+  footer: { padding: spacing.lg },
+  // Reserves one line, so that the photo does not move between photos with and without a caption.
+  caption: { minHeight: spacing.xxl },
+  buttons: { justifyContent: 'space-between' },
 });

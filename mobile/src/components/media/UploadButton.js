@@ -7,7 +7,7 @@ import { OnlineButton } from '../ui/OnlineButton';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 
 /** Offers the sources that `kind` allows, and calls `onPick` with one upload per selected file. */
-export function UploadButton({ kind, label, maxCount = 1, onPick, ...buttonProps }) {
+export function UploadButton({ kind, label, variant = 'outline', maxCount = 1, onPick, ...buttonProps }) {
   const { formats } = MEDIA_KIND_RULES[kind];
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -20,7 +20,7 @@ export function UploadButton({ kind, label, maxCount = 1, onPick, ...buttonProps
   return (
     <>
       <OnlineButton
-        variant="outline"
+        variant={variant}
         icon="add"
         label={label}
         isPending={isPending}

@@ -5,7 +5,17 @@ import { UploadButton } from './UploadButton';
 import { UploadRow } from './UploadRow';
 
 /** Shows `uploads`, and offers to add more until they and the `storedCount` items reach `maxCount`. */
-export function UploadList({ kind, addLabel, uploads, storedCount, maxCount, onAdd, onUploaded, onRemove }) {
+export function UploadList({
+  kind,
+  addLabel,
+  buttonVariant,
+  uploads,
+  storedCount,
+  maxCount,
+  onAdd,
+  onUploaded,
+  onRemove,
+}) {
   const { t } = useTranslation('media');
   const usedCount = storedCount + uploads.length;
   return (
@@ -19,7 +29,13 @@ export function UploadList({ kind, addLabel, uploads, storedCount, maxCount, onA
         />
       ))}
       {usedCount < maxCount ? (
-        <UploadButton kind={kind} label={addLabel} maxCount={maxCount - usedCount} onPick={onAdd} />
+        <UploadButton
+          kind={kind}
+          label={addLabel}
+          variant={buttonVariant}
+          maxCount={maxCount - usedCount}
+          onPick={onAdd}
+        />
       ) : (
         <Text variant="footnote" color="onSurfaceVariant">
           {t('errors.media_limit_reached', { limit: maxCount })}

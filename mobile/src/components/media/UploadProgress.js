@@ -6,7 +6,7 @@ import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
 /** `progress` is a fraction from 0 to 1. */
-export function UploadProgress({ fileName, progress }) {
+export function UploadProgress({ fileName, progress, isQueued }) {
   const { t } = useTranslation('media');
   const { colors } = useTheme();
   const percent = Math.round(progress * 100);
@@ -24,7 +24,7 @@ export function UploadProgress({ fileName, progress }) {
         <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.accent }]} />
       </View>
       <Text variant="caption" color="onSurfaceVariant">
-        {t('upload.progress', { percent })}
+        {isQueued ? t('upload.queued') : t('upload.progress', { percent })}
       </Text>
     </Column>
   );

@@ -17,38 +17,39 @@ const PERMANENT_ERROR_STATUSES = [413, 415];
 /** Sends `upload`, and shows its progress or its error. Its `key` must be `upload.id`. */
 export function UploadRow({ upload, onUploaded, onRemove }) {
   const { t } = useTranslation('media');
-  const { progress, error, retryUpload } = useUpload(upload, onUploaded);
+  const { progress, isQueued, error, retryUpload } = useUpload(upload, onUploaded);
   const { uri, name, mimeType } = upload.file;
   return (
-    <Row>
-      {mimeType === PDF_MIME_TYPE ? (
-        <IconTile icon="document-text-outline" size={MIN_TOUCH_SIZE} />
-      ) : (
-        <Image source={uri} accessibilityLabel="" style={styles.thumbnail} />
-      )}
-      <Column isFlexible gap="xs">
-        <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
-          {name}
-        </Text>
-        {error ? (
-          <Text variant="caption" color="error" role="alert">
-            {translateError(t, error)}
-          </Text>
+    <Column gap="xs">
+      <Row>
+        {mimeType === PDF_MIME_TYPE ? (
+          <IconTile icon="document-text-outline" size={MIN_TOUCH_SIZE} />
         ) : (
-          <UploadProgress fileName={name} progress={progress} />
+          <Image source={uri} accessibilityLabel="" style={styles.thumbnail} />
         )}
-      </Column>
-      {error && !PERMANENT_ERROR_STATUSES.includes(error.status) && (
-        <IconButton
-          icon="refresh"
-          color="accent"
-          fill="accentContainer"
-          label={t('upload.retry', { name })}
-          onPress={retryUpload}
-        />
+        <Column isFlexible gap="xs">
+          <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
+            {name}
+          </Text>
+          {!error && <UploadProgress fileName={name} progress={progress} isQueued={isQueued} />}
+        </Column>
+        {error && !PERMANENT_ERROR_STATUSES.includes(error.status) && (
+          <IconButton
+            icon="refresh"
+            color="accent"
+            fill="accentContainer"
+            label={t('upload.retry', { name })}
+            onPress={retryUpload}
+          />
+        )}
+        <IconButton icon="close" label={t('upload.remove', { name })} onPress={() => onRemove()} />
+      </Row>
+      {error && (
+        <Text variant="caption" color="error" role="alert">
+          {translateError(t, error)}
+        </Text>
       )}
-      <IconButton icon="close" label={t('upload.remove', { name })} onPress={() => onRemove()} />
-    </Row>
+    </Column>
   );
 }
 

@@ -13,6 +13,7 @@ export function AboutCard({ control }) {
         control={control}
         name="yearsExperience"
         label={t('fields.yearsExperience')}
+        hint={t('fields.yearsExperienceHint')}
         icon="time-outline"
         inputMode="numeric"
         returnKeyType="done"

@@ -18,6 +18,7 @@ export function LicenseSheet({ license, onSubmit, onRemove, onClose }) {
       title={t(license ? 'licenses.edit' : 'licenses.add')}
       form={form}
       submitLabel={t('common:actions.done')}
+      SubmitButton={Button}
       onClose={onClose}
     >
       <FormTextField

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../hooks/useProfile';
 import { DocumentRow } from '../media/DocumentRow';
+import { PhotoGrid } from '../media/PhotoGrid';
 import { MenuCard } from '../ui/MenuCard';
 import { QueryFallback } from '../ui/QueryFallback';
 import { RefetchErrorBanner } from '../ui/RefetchErrorBanner';
 import { Text } from '../ui/Text';
 import { IdentityCard } from './IdentityCard';
 import { LicenseRow } from './LicenseRow';
-import { PortfolioSection } from './PortfolioSection';
+import { OwnPortfolio } from './OwnPortfolio';
 import { ProfileSection } from './ProfileSection';
 
 function listDocuments(media, resumeMediaId) {
@@ -28,15 +29,18 @@ export function ProfileOverview({ userId, resumeMediaId, actions, onEditPortfoli
   if (!profile || query.error?.status === 404) {
     return <QueryFallback query={query} />;
   }
+  const photos = profile.media.filter(({ kind }) => kind === 'portfolio');
   const documents = listDocuments(profile.media, resumeMediaId);
   return (
     <>
       <RefetchErrorBanner query={query} />
       <IdentityCard profile={profile}>{actions}</IdentityCard>
-      <PortfolioSection
-        photos={profile.media.filter(({ kind }) => kind === 'portfolio')}
-        onEdit={onEditPortfolio}
-      />
+      {onEditPortfolio && <OwnPortfolio photos={photos} onEdit={onEditPortfolio} />}
+      {!onEditPortfolio && photos.length > 0 && (
+        <ProfileSection title={t('portfolio.title')}>
+          <PhotoGrid photos={photos} />
+        </ProfileSection>
+      )}
       {documents.length > 0 && (
         <ProfileSection title={t('documents.title')}>
           <MenuCard>
