@@ -3,13 +3,14 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { DEFAULT_EXPIRY_DAYS, MAX_EXPIRY_DAYS, MIN_EXPIRY_DAYS } from './limits.js';
+import { createZonedFormatter } from './timeZones.js';
 
 /** An owner is reminded of a listing's expiry this many days ahead. */
 export const EXPIRY_REMINDER_DAYS = 3;
 
 // @date-fns/tz is not used here, because it needs an Intl polyfill on Hermes.
 function getCurrentDate(timeZone) {
-  const formatter = new Intl.DateTimeFormat('en-US', {
+  const formatter = createZonedFormatter('en-US', {
     timeZone,
     year: 'numeric',
     month: 'numeric',

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { mock, test } from 'node:test';
+import { formatISO } from 'date-fns/formatISO';
 import {
   getDateAfterDays,
   isExpiryDateAllowed,
@@ -18,6 +19,10 @@ for (const [timeZone, expectedDate] of [
     assert.equal(getDateAfterDays(30, timeZone), expectedDate);
   });
 }
+
+test("getDateAfterDays uses the device's date for a time zone that the device does not know", () => {
+  assert.equal(getDateAfterDays(0, 'America/Unknown'), formatISO(new Date(), { representation: 'date' }));
+});
 
 for (const [expiresOn, isAllowed] of [
   ['2027-03-07', false],

@@ -42,6 +42,8 @@ export function buildPostingFormValues(listing, businesses) {
 export function buildListingInput(formValues) {
   return {
     ...formValues,
+    // The field is hidden for any other profession, so it could not show an error.
+    customProfessionLabel: formValues.profession === 'other' ? formValues.customProfessionLabel : null,
     ...mapFields(AMOUNT_FIELD_NAMES, (fieldName) => parseAmount(formValues[fieldName])),
   };
 }

@@ -90,6 +90,22 @@ describe('Applicant detail', () => {
     expect(await fetchApplication(context)).toMatchObject({ status: 'hired', listing: { status: 'closed' } });
   });
 
+  test('a suspended applicant can be rejected, but not contacted', async () => {
+    const context = await factories.createApplicationContext(backend, 'viewed');
+    await backend.pool.query('UPDATE users SET suspended_at = now() WHERE id = $1', [
+      context.professional.id,
+    ]);
+    await openApplicant(() => context);
+    await findHeading('Account unavailable');
+    expect(screen.queryByRole('button', { name: /Message|Propose/ })).toBeNull();
+
+    await pressButton('Change status');
+    await pressButton('Not selected');
+    await pressButton('Mark as not selected');
+
+    expect(await screen.findByRole('listitem', { name: /Not selected/ })).toBeOnTheScreen();
+  });
+
   test('saves private notes', async () => {
     const context = await openApplicant();
 

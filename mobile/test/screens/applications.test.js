@@ -107,6 +107,23 @@ describe('the apply sheet', () => {
     expect(adapters.localNotifications.requestPermission).toHaveBeenCalledTimes(1);
   });
 
+  test('attaches the resume although it failed to load with the job', async () => {
+    const context = await factories.createJobContext(backend, { title: 'Extension specialist' });
+    const resume = await factories.uploadMedia(context.professional, { kind: 'resume' });
+    const { api } = await renderApp({ account: context.professional });
+    const interceptorId = api.interceptors.request.use((config) =>
+      config.url === '/me/media' ? { ...config, url: '/unknown' } : config,
+    );
+    await pressButton(/^Extension specialist/);
+    await screen.findByRole('button', { name: 'Apply', disabled: false });
+    api.interceptors.request.eject(interceptorId);
+
+    await submitApplication();
+
+    await screen.findByText('Application sent');
+    expect(await fetchReceivedApplications(context.owner)).toMatchObject([{ resumeMediaId: resume.id }]);
+  });
+
   test('asks for a resume when the job requires one', async () => {
     await openJob(await factories.createJobContext(backend, { resumeRequired: true }));
 

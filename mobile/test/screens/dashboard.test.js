@@ -59,6 +59,24 @@ describe('managing a posting', () => {
     expect(await screen.findByText('90 days left')).toBeOnTheScreen();
   });
 
+  test('Extend offers no duration that would shorten the posting', async () => {
+    await openPosting('active', '?action=extend');
+
+    await screen.findByRole('radio', { name: '30 days' });
+
+    expect(screen.queryByRole('radio', { name: '7 days' })).toBeNull();
+  });
+
+  test('publishing a draft requests notification permission', async () => {
+    const { adapters } = await openPosting('draft', '?action=publish');
+    await findHeading('Publish');
+
+    await pressButton('Publish');
+
+    await screen.findByText('30 days left');
+    expect(adapters.localNotifications.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
   test('Pause is replaced by Resume', async () => {
     await openPosting('active');
 

@@ -12,7 +12,7 @@ import { ChangeStatusButton } from './ChangeStatusButton';
 export function ApplicantActionBar({ application }) {
   const { t } = useTranslation('applications');
   const [isCloseListingDialogOpen, setIsCloseListingDialogOpen] = useState(false);
-  const { listing, proId, status } = application;
+  const { applicant, listing, proId, status } = application;
   const messageButtonProps = { listingId: listing.id, proId, label: t('message') };
 
   function handleHired() {
@@ -23,8 +23,8 @@ export function ApplicantActionBar({ application }) {
     <ActionBar>
       {isApplicationActive(status) ? (
         <Row>
-          <MessageButton isIconOnly {...messageButtonProps} />
-          <ProposeTimesButton isIconOnly application={application} />
+          {applicant && <MessageButton isIconOnly {...messageButtonProps} />}
+          {applicant && <ProposeTimesButton isIconOnly application={application} />}
           <ChangeStatusButton application={application} onHired={handleHired} />
         </Row>
       ) : (

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius } from '../../theme';
 import { InterviewNotice } from '../interview/InterviewNotice';
-import { IconCaption } from '../listing/IconCaption';
 import { MediaImage } from '../media/MediaImage';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Layout';
 import { ApplicantSummary } from './ApplicantSummary';
+import { JobCaption } from './JobCaption';
 import { StatusLine } from './StatusLine';
 
 function PortfolioPreview({ mediaIds }) {
@@ -27,14 +27,12 @@ function PortfolioPreview({ mediaIds }) {
 }
 
 export function ApplicantCard({ application, isJobShown }) {
-  const { t } = useTranslation();
   const { applicant, listing } = application;
-  const jobText = listing.title ? `${listing.title} · ${listing.business.name}` : t('removedListing');
   return (
     <Card onPress={() => router.push(`/applications/${application.id}`)}>
       <ApplicantSummary applicant={applicant} />
       {applicant?.portfolioMediaIds.length > 0 && <PortfolioPreview mediaIds={applicant.portfolioMediaIds} />}
-      {isJobShown && <IconCaption icon="briefcase-outline" text={jobText} />}
+      {isJobShown && <JobCaption listing={listing} />}
       <StatusLine application={application} />
       <InterviewNotice application={application} role="owner" />
     </Card>

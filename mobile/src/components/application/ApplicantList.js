@@ -3,14 +3,22 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useApplications } from '../../hooks/useApplications';
 import { EmptyState } from '../ui/EmptyState';
+import { FilterBar } from '../ui/FilterBar';
 import { PagedList } from '../ui/PagedList';
 import { ApplicantCard } from './ApplicantCard';
-import { ApplicantFilterBar } from './ApplicantFilterBar';
 
 const PARAMS_BY_FILTER = new Map([
   ['waiting', { isAwaitingResponse: true }],
   ...APPLICATION_STATUSES.map((status) => [status, { status }]),
 ]);
+
+function listFilterOptions(t) {
+  return [
+    { value: 'all', label: t('filter.all') },
+    { value: 'waiting', label: t('filter.waiting') },
+    ...APPLICATION_STATUSES.map((value) => ({ value, label: t(`status.${value}`, { context: 'owner' }) })),
+  ];
+}
 
 // The filter is a route parameter, so that the dashboard and notifications can link to it.
 function setFilter(filter) {
@@ -23,11 +31,19 @@ export function ApplicantList({ listingId, onOpenPostings }) {
   const { status } = useLocalSearchParams();
   const filterParams = PARAMS_BY_FILTER.get(status);
   const query = useApplications({ listingId, ...filterParams });
+  const hasNoApplicants = !filterParams && query.data?.length === 0;
   const emptyStateKey = filterParams ? 'received.noMatches' : 'received.empty';
 
   return (
     <>
-      <ApplicantFilterBar value={filterParams ? status : 'all'} onChange={setFilter} />
+      {!hasNoApplicants && (
+        <FilterBar
+          label={t('filter.label')}
+          options={listFilterOptions(t)}
+          value={filterParams ? status : 'all'}
+          onChange={setFilter}
+        />
+      )}
       <PagedList
         key={status}
         query={query}

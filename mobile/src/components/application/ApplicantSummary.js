@@ -17,15 +17,15 @@ function Qualifications({ applicant: { primaryProfession, customProfessionLabel,
   );
 }
 
-/** `applicant` is null for a deleted account. */
+/** `applicant` is null for a deleted or suspended account. */
 export function ApplicantSummary({ applicant }) {
-  const { t } = useTranslation();
+  const { t } = useTranslation('applications');
   return (
     <Row gap="md">
       <Avatar mediaId={applicant?.avatarMediaId} name={applicant?.displayName} />
       <Column isFlexible>
         <Text variant="bodyStrong" numberOfLines={2}>
-          {applicant?.displayName ?? t('deletedAccount')}
+          {applicant?.displayName ?? t('received.unavailableAccount')}
         </Text>
         {applicant && <Qualifications applicant={applicant} />}
       </Column>

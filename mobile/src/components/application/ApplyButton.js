@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnMedia } from '../../hooks/useMedia';
+import { useToast } from '../../hooks/useToast';
 import { Button } from '../ui/Button';
 import { OnlineButton } from '../ui/OnlineButton';
 import { ApplySheet } from './ApplySheet';
@@ -21,16 +22,27 @@ function ApplicationLinkButton({ application: { id, status } }) {
 
 function ApplySheetButton({ listing }) {
   const { t } = useTranslation('applications');
+  const { showError } = useToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // Loaded before the sheet opens, so that an immediate submit includes the resume.
   const resumeQuery = useOwnMedia('resume');
+
+  // The sheet needs the loaded resume, because an application that is sent without it cannot be sent again.
+  async function handlePress() {
+    const { data, error } = resumeQuery.data ? resumeQuery : await resumeQuery.refetch();
+    if (data) {
+      setIsSheetOpen(true);
+    } else {
+      showError(error);
+    }
+  }
+
   return (
     <>
       <OnlineButton
         label={t('apply.open')}
         disabled={!listing.isVisible}
         isPending={resumeQuery.isLoading}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={handlePress}
       />
       {isSheetOpen && <ApplySheet listing={listing} onClose={() => setIsSheetOpen(false)} />}
     </>

@@ -45,6 +45,7 @@ export function ChangeStatusButton({ application, onHired }) {
                 key={status}
                 label={t(`status.${status}`)}
                 description={t(`changeStatus.${status}`)}
+                trailing={false}
                 onPress={() => handleSelect(status)}
                 {...STATUS_APPEARANCE[status]}
               />

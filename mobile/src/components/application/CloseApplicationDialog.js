@@ -4,13 +4,14 @@ import { useToast } from '../../hooks/useToast';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 /** Confirms a closed `status`, which is final, and sets it. */
-export function CloseApplicationDialog({ application, status, onClose, onSuccess = onClose }) {
+export function CloseApplicationDialog({ application, status, onClose, onSuccess }) {
   const { t } = useTranslation('applications');
   const { showError, showSuccess } = useToast();
   const statusChange = useApplicationStatusChange(application.id);
 
   function handleSuccess() {
-    onSuccess();
+    onClose();
+    onSuccess?.();
     showSuccess(t(`close.${status}.success`));
   }
 

@@ -1,6 +1,6 @@
 import { isApplicationActive } from '@chairwell/common/applicationStatus.js';
 import { useTranslation } from 'react-i18next';
-import { useInterviewTimeText } from '../../hooks/useInterviews';
+import { useInterviewTimeText } from '../../hooks/useInterviewTimeText';
 import { IconCaption } from '../listing/IconCaption';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Layout';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useInterviewTimeText } from '../../hooks/useInterviews';
+import { useInterviewTimeText } from '../../hooks/useInterviewTimeText';
 import { Notice } from '../ui/Notice';
 import { getInterviewState } from './interviewState';
 
-/** Summarizes a proposed or scheduled interview in a list row. */
+/** Summarizes an interview that has not taken place. */
 export function InterviewNotice({ application: { interview, listing }, role }) {
   const { t } = useTranslation('interviews');
   const describeTime = useInterviewTimeText(listing.timeZone);
@@ -15,6 +15,9 @@ export function InterviewNotice({ application: { interview, listing }, role }) {
   }
   if (state === 'proposed') {
     return <Notice icon="calendar-outline" tone="accent" message={t(`notice.proposed.${role}`)} />;
+  }
+  if (state === 'expired') {
+    return <Notice icon="calendar-outline" tone="warning" message={t('notice.expired')} />;
   }
   return null;
 }

@@ -1,7 +1,8 @@
 import { isFuture } from 'date-fns/isFuture';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useInterviewTimeSelection, useInterviewTimeText } from '../../hooks/useInterviews';
+import { useInterviewTimeSelection } from '../../hooks/useInterviews';
+import { useInterviewTimeText } from '../../hooks/useInterviewTimeText';
 import { useToast } from '../../hooks/useToast';
 import { OnlineButton } from '../ui/OnlineButton';
 import { RadioList } from '../ui/RadioList';

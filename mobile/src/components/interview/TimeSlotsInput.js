@@ -1,6 +1,9 @@
-import { MAX_INTERVIEW_TIMES } from '@chairwell/common/applicationLimits.js';
+import { MAX_INTERVIEW_LEAD_DAYS, MAX_INTERVIEW_TIMES } from '@chairwell/common/applicationLimits.js';
+import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useFormatters } from '../../hooks/useFormatters';
 import { formatPickerValue } from '../../utils/pickerValues';
 import { Button } from '../ui/Button';
 import { DateField } from '../ui/DateField';
@@ -11,10 +14,12 @@ import { suggestTimeSlot } from './timeSlots';
 
 function TimeSlotRow({ number, slot, onChange, onRemove }) {
   const { t } = useTranslation('interviews');
+  const { languageTag } = useFormatters();
+  const weekday = new Intl.DateTimeFormat(languageTag, { weekday: 'long' }).format(parseISO(slot.date));
   return (
     <Column gap="xs">
       <Row style={styles.heading}>
-        <Text variant="label">{t('slot.title', { number })}</Text>
+        <Text variant="label">{t('slot.title', { number, weekday })}</Text>
         {onRemove && (
           <IconButton
             icon="trash-outline"
@@ -30,6 +35,7 @@ function TimeSlotRow({ number, slot, onChange, onRemove }) {
             label={t('slot.date', { number })}
             value={slot.date}
             minDate={formatPickerValue(new Date(), 'date')}
+            maxDate={formatPickerValue(addDays(new Date(), MAX_INTERVIEW_LEAD_DAYS - 1), 'date')}
             onChange={(date) => onChange({ ...slot, date })}
           />
         </Column>

@@ -2,19 +2,25 @@ import { suggestExpiryDate, suggestExtensionDate } from '@chairwell/common/listi
 import { LISTING_ACTIONS } from '@chairwell/common/listingStatus.js';
 import { listingStatusSchema } from '@chairwell/common/schemas/listingSchemas.js';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../../context/ServicesContext';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useListingStatusChange } from '../../hooks/usePostings';
 import { useToast } from '../../hooks/useToast';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { OnlineButton } from '../ui/OnlineButton';
 import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
 import { ExpiryField } from './ExpiryField';
 
 /** Asks for the expiry date that `actionName` ("publish", "extend" or "reactivate") needs, and applies it. */
 export function ExpirySheet({ listing, actionName, onClose }) {
   const { t } = useTranslation('posting');
+  const { notificationService } = useServices();
+  const { formatDate } = useFormatters();
   const { showSuccess } = useToast();
   const statusChange = useListingStatusChange(listing.id);
-  const suggestDate = actionName === 'extend' ? suggestExtensionDate : suggestExpiryDate;
+  const isExtension = actionName === 'extend';
+  const suggestDate = isExtension ? suggestExtensionDate : suggestExpiryDate;
   const { control, submitForm, isSubmitting } = useValidatedForm({
     schema: listingStatusSchema,
     defaultValues: { expiresOn: suggestDate(listing.expiresOn, listing.timeZone) },
@@ -23,6 +29,7 @@ export function ExpirySheet({ listing, actionName, onClose }) {
       await statusChange.mutateAsync(change);
       showSuccess(t(`${actionName}.success`));
       onClose();
+      notificationService.requestPermission();
     },
   });
   const label = t(`${actionName}.label`);
@@ -33,7 +40,16 @@ export function ExpirySheet({ listing, actionName, onClose }) {
       onClose={onClose}
       actions={<OnlineButton label={label} isPending={isSubmitting} onPress={submitForm} />}
     >
-      <ExpiryField control={control} timeZone={listing.timeZone} />
+      {isExtension && (
+        <Text color="onSurfaceVariant">
+          {t('extend.currentDate', { date: formatDate(listing.expiresOn) })}
+        </Text>
+      )}
+      <ExpiryField
+        control={control}
+        timeZone={listing.timeZone}
+        earliestDate={isExtension ? listing.expiresOn : undefined}
+      />
     </Sheet>
   );
 }

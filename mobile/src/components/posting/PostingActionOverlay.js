@@ -54,7 +54,11 @@ function PastAvailabilityDialog({ listingId, onClose }) {
 export function PostingActionOverlay({ listing, actionName, onClose }) {
   if (actionName === 'close') {
     return (
-      <CloseListingDialog listingId={listing.id} hasApplicants={listing.kind === 'job'} onClose={onClose} />
+      <CloseListingDialog
+        listingId={listing.id}
+        hasApplicants={listing.applicantCount > 0}
+        onClose={onClose}
+      />
     );
   }
   if (actionName === 'delete') {

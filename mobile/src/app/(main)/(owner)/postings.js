@@ -2,13 +2,10 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotificationBell } from '../../../components/notification/NotificationBell';
-import { DashboardTiles } from '../../../components/posting/DashboardTiles';
+import { DashboardHeader } from '../../../components/posting/DashboardHeader';
 import { PostingCard } from '../../../components/posting/PostingCard';
-import { PostingStatusFilter } from '../../../components/posting/PostingStatusFilter';
-import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Header } from '../../../components/ui/Header';
-import { Column } from '../../../components/ui/Layout';
 import { PagedList } from '../../../components/ui/PagedList';
 import { Screen } from '../../../components/ui/Screen';
 import { useOwnListings } from '../../../hooks/usePostings';
@@ -26,11 +23,7 @@ export default function DashboardScreen() {
   }
 
   const header = (
-    <Column gap="md">
-      <DashboardTiles onShowActive={() => setFilter('active')} />
-      <Button icon="add" label={t('newPosting')} onPress={handleNewPosting} />
-      <PostingStatusFilter value={filter} onChange={setFilter} />
-    </Column>
+    <DashboardHeader filter={filter} onFilterChange={setFilter} onNewPosting={handleNewPosting} />
   );
   const emptyState = isFiltered ? (
     <EmptyState

@@ -17,7 +17,7 @@ function ApplicationHeader({ application, isOwner }) {
     : { id: ownerId, name: listing.business.name };
   return (
     <Header
-      title={isOwner ? (counterpart.name ?? t('common:deletedAccount')) : t('sent.detailTitle')}
+      title={isOwner ? (counterpart.name ?? t('received.unavailableAccount')) : t('sent.detailTitle')}
       actions={
         counterpart.name && (
           <ReportMenuButton targetType="user" targetId={counterpart.id} userId={counterpart.id} />
