@@ -9,7 +9,7 @@ export function findPublishedListing(database, listingId) {
   return queryRow(
     database,
     sql`
-      SELECT ${LISTING_CARD_COLUMNS}, listings.description, businesses.address_label, businesses.country_code
+      SELECT ${LISTING_CARD_COLUMNS}, businesses.address_label, businesses.country_code
       FROM listings JOIN businesses ON businesses.id = listings.business_id
       WHERE listings.id = ${listingId} AND listings.status <> 'draft'`,
   );

@@ -1,5 +1,6 @@
 import { listAlertRecipients, listDueMatches } from '../models/alertDigestModel.js';
 import { clearEmailDueDates } from '../models/digestModel.js';
+import { buildShareUrl } from '../utils/shareUrl.js';
 import { processRecipients, sendDigest } from './digestService.js';
 
 async function sendAlertDigest(dependencies, transaction, recipient) {
@@ -9,7 +10,7 @@ async function sendAlertDigest(dependencies, transaction, recipient) {
     category: 'alerts',
     title: match.listingTitle,
     text: match.businessName,
-    url: `${dependencies.config.publicUrl}/share/listings/${match.listingId}`,
+    url: buildShareUrl(dependencies.config, match.listingId),
   }));
   if (await sendDigest(dependencies, recipient, { digestName: 'alerts', entries })) {
     await clearEmailDueDates(transaction, matches);

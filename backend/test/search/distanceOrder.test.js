@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { AUSTIN_COORDINATES, createAccount } from '../factories/accountFactory.js';
 import { createJobListing, createOwner } from '../factories/listingFactory.js';
 import { closeAllListings, insertListingCopies } from '../factories/searchFactory.js';
-import { getBody } from '../support/getBody.js';
+import { fetchAllPages } from '../support/fetchAllPages.js';
 import { setUpBackend } from '../support/setUpBackend.js';
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -73,13 +73,6 @@ function searchByBruteForce(listings, origin, radiusKm) {
     );
 }
 
-async function fetchAllPages(account, params) {
-  const { items, nextCursor } = await getBody(account.api.get('/listings').query(params));
-  return nextCursor
-    ? [...items, ...(await fetchAllPages(account, { ...params, cursor: nextCursor }))]
-    : items;
-}
-
 function summarizeResult({ id, distanceKm }) {
   return `${id} at ${distanceKm.toFixed(5)} km`;
 }
@@ -90,7 +83,7 @@ for (const [originName, origin] of Object.entries(ORIGINS)) {
     const property = fc.asyncProperty(searchArbitrary, async ({ points, radiusKm, limit }) => {
       const listings = await replaceListings(origin, { points, radiusKm });
 
-      const results = await fetchAllPages(account, { kind: 'job', ...origin, radiusKm, limit });
+      const results = await fetchAllPages(account, '/listings', { kind: 'job', ...origin, radiusKm, limit });
 
       const expectedResults = searchByBruteForce(listings, origin, radiusKm);
       assert.deepEqual(results.map(summarizeResult), expectedResults.map(summarizeResult));

@@ -15,9 +15,12 @@ const JOB_CASES = [
       { employmentType: 'part_time', experienceLevel: 'entry' },
       { postedWithinDays: 1 },
       { query: 'barbero' },
+      { query: 'barbers' },
+      { query: 'barber jobs' },
     ],
     mismatches: [
       { profession: 'colorist' },
+      { query: 'tattoo jobs' },
       { employmentType: 'booth_rent' },
       { employmentType: 'part_time', experienceLevel: 'years_5_plus' },
       { payType: 'hourly' },

@@ -19,7 +19,7 @@ export default function ListingScreen() {
   const permissions = listing && getListingPermissions(listing, user);
   const actions = listing && (
     <>
-      {listing.isVisible && <ShareButton listing={listing} />}
+      <ShareButton listing={listing} />
       {permissions.canReport && (
         <ReportMenuButton targetType="listing" targetId={id} userId={listing.ownerId} />
       )}
