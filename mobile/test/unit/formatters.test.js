@@ -1,4 +1,5 @@
 import { createI18n } from '../../src/i18n/createI18n';
+import { translateError } from '../../src/i18n/errorMessages';
 import { createFormatters } from '../../src/utils/formatters';
 
 const { t } = createI18n('en');
@@ -23,3 +24,14 @@ test.each([
 test('formatDate shows the year of a date outside the current year', () => {
   expect(createFormatters({ t, languageTag: 'en-US' }).formatDate('2020-03-01')).toBe('Mar 1, 2020');
 });
+
+test.each([
+  [undefined, 20, 'You’ve reached the limit for now. Try again in 1 minute.'],
+  [{ quota: 'password_failures', limit: 10 }, 850, 'Too many wrong passwords. Try again in 15 minutes.'],
+  [{ quota: 'uploads', limit: 200 }, 80_000, 'You can upload 200 files a day. Try again in 23 hours.'],
+])(
+  'translateError names the quota %j and a delay of %d seconds',
+  (details, retryAfterSeconds, expectedText) => {
+    expect(translateError(t, { code: 'rate_limited', details, retryAfterSeconds })).toBe(expectedText);
+  },
+);
