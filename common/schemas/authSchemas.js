@@ -32,9 +32,15 @@ export const signInCodeSchema = z
 export const passwordSchema = z.string().normalize('NFKC').min(1).max(MAX_PASSWORD_LENGTH);
 export const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH);
 
+// A phone's language tag, such as "es-MX" or "fr", selects a supported locale and never prevents a sign-in.
+const languageTagSchema = z
+  .string()
+  .transform((languageTag) => languageTag.split(/[-_]/)[0].toLowerCase())
+  .pipe(z.enum(LOCALES).catch(DEFAULT_LOCALE));
+
 export const codeRequestSchema = z.object({
   email: emailSchema,
-  locale: z.enum(LOCALES).default(DEFAULT_LOCALE),
+  locale: languageTagSchema.default(DEFAULT_LOCALE),
 });
 
 export const codeVerificationSchema = z.object({

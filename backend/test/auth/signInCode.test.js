@@ -112,13 +112,19 @@ test('setting a password revokes the other sessions', async () => {
   assert.equal((await account.api.get('/me')).status, 401);
 });
 
-test('the code email uses the requested locale', async () => {
-  const email = generateEmail();
+for (const { locale, expectedSubject } of [
+  { locale: 'es', expectedSubject: 'Tu código de Chairwell' },
+  { locale: 'es-MX', expectedSubject: 'Tu código de Chairwell' },
+  { locale: 'fr', expectedSubject: 'Your Chairwell code' },
+]) {
+  test(`the code email for the locale "${locale}" has the subject "${expectedSubject}"`, async () => {
+    const email = generateEmail();
 
-  await backend.api.post('/auth/code/request').send({ email, locale: 'es' });
+    await backend.api.post('/auth/code/request').send({ email, locale });
 
-  assert.equal(backend.inbox.listMessages(email)[0].subject, 'Tu código de Chairwell');
-});
+    assert.equal(backend.inbox.listMessages(email)[0].subject, expectedSubject);
+  });
+}
 
 test('POST /auth/code/request returns 503 when SMTP is unavailable', async (context) => {
   backend.inbox.setAvailable(false);
