@@ -19,9 +19,13 @@ export function startConnectivityMonitor({ apiUrl, socketClient }) {
     onlineManager.setOnline(isOnline);
   });
 
+  // On Android, JavaScript outlives the activity, so the state can change while nothing is subscribed.
+  focusManager.setFocused(AppState.currentState !== 'background');
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     focusManager.setFocused(appState === 'active');
     if (appState === 'active') {
+      // iOS does not report a network change that happened in the background.
+      NetInfo.refresh();
       socketClient.reconnectNow();
     }
   });

@@ -1,30 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import {
-  persistQueryClientRestore,
-  persistQueryClientSubscribe,
-  removeOldestQuery,
-} from '@tanstack/react-query-persist-client';
+import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
 import { millisecondsInDay } from 'date-fns/constants';
+import { serializeCache } from './cacheSerialization';
 
 const CACHE_MAX_AGE_MS = 14 * millisecondsInDay;
 const STALE_TIME_MS = 15_000;
-// Android cannot read back an AsyncStorage value over 2 MB, and a character takes up to 3 bytes.
-const MAX_CACHE_LENGTH = 650_000;
 
 function shouldRetryQuery(failureCount, error) {
   const isClientError = error.status >= 400 && error.status < 500;
   return !isClientError && failureCount < 1;
-}
-
-/** Throwing makes the persister call `removeOldestQuery` and try again. */
-function serializeCache(cache) {
-  const json = JSON.stringify(cache);
-  if (json.length > MAX_CACHE_LENGTH) {
-    throw new RangeError(`cache length ${json.length} exceeds ${MAX_CACHE_LENGTH}`);
-  }
-  return json;
 }
 
 export function createQueryCache(sessionService) {
@@ -39,7 +25,6 @@ export function createQueryCache(sessionService) {
     storage: AsyncStorage,
     key: 'chairwell.queries',
     serialize: serializeCache,
-    retry: removeOldestQuery,
   });
 
   sessionService.registerAccountData({

@@ -9,6 +9,7 @@ export function setNetworkConnected(isConnected) {
 
 export const fakeNetInfo = {
   configure: jest.fn(),
+  refresh: jest.fn(),
   addEventListener(listener) {
     listeners.add(listener);
     listener(networkState);
