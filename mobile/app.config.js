@@ -17,7 +17,7 @@ function listPlugins() {
     microphonePermission: false,
   };
   return [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-background-task',
     '@react-native-community/datetimepicker',
     ['expo-splash-screen', { image: './assets/logo.png', imageWidth: 112, backgroundColor: '#061426' }],

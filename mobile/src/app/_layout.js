@@ -19,14 +19,15 @@ export { RenderErrorScreen as ErrorBoundary } from '../components/navigation/Ren
 SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout() {
-  const { i18n, queryClient, restoreState, startServices } = useServices();
+  const { i18n, queryClient, restoreState, sessionService, startServices } = useServices();
   const { isRestored } = useSession();
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
   const isReady = isRestored && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    restoreState();
-  }, [restoreState]);
+    // SecureStore rejects when the keychain is locked or the keystore fails.
+    restoreState().catch(sessionService.skipRestore);
+  }, [restoreState, sessionService]);
 
   useEffect(() => {
     if (isReady) {

@@ -36,6 +36,11 @@ export function createSessionService({ secureStorage, sessionStore }) {
     sessionStore.setState({ isRestored: true, ...session });
   }
 
+  /** Continues signed out. What is stored is kept, so that the next launch can try to restore it again. */
+  function skipRestore() {
+    sessionStore.setState({ isRestored: true });
+  }
+
   async function startSession({ token, user }) {
     // The app may have been killed before the previous sign-out finished clearing.
     await clearAccountData();
@@ -58,5 +63,13 @@ export function createSessionService({ secureStorage, sessionStore }) {
     await clearAccountData();
   }
 
-  return { registerAccountData, registerAccountStore, restoreSession, startSession, updateUser, endSession };
+  return {
+    registerAccountData,
+    registerAccountStore,
+    restoreSession,
+    skipRestore,
+    startSession,
+    updateUser,
+    endSession,
+  };
 }

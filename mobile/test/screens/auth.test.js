@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { backend, factories, setUpBackend } from '../support/backend';
 import { fillField, findHeading, pressButton, selectOption } from '../support/interactions';
 import { renderApp, restartApp } from '../support/renderApp';
+import { createTestAdapters } from '../support/testAdapters';
 
 setUpBackend();
 
@@ -43,6 +44,16 @@ describe('Welcome', () => {
     await signIn('maya@example.test', 'incorrect password');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/email or password isn’t right/);
+  });
+
+  test('Create account keeps the typed address', async () => {
+    await renderApp();
+    await fillField('Email', 'maya+salon@example.test');
+
+    await pressButton('Create account');
+
+    await findHeading('Join Chairwell');
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('maya+salon@example.test');
   });
 
   test('the language picker translates the screen', async () => {
@@ -111,6 +122,15 @@ describe('session', () => {
     expect(await findHeading(ROLE_CHOICE_TITLE)).toBeOnTheScreen();
   });
 
+  test('an unreadable keychain opens Welcome', async () => {
+    const adapters = createTestAdapters();
+    jest.spyOn(adapters.secureStorage, 'getItem').mockRejectedValue(new Error('the keychain is locked'));
+
+    await renderApp({ adapters });
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
   test('Sign out returns to Welcome', async () => {
     await renderApp({ account: await factories.createAccount(backend) });
 
@@ -128,4 +148,10 @@ describe('session', () => {
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
+});
+
+test("a /messages link opens a professional's Messages tab", async () => {
+  await renderApp({ account: await factories.createProfessional(backend), path: '/messages' });
+
+  expect(await findHeading('Messages')).toBeOnTheScreen();
 });

@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePasswordSignIn } from '../../hooks/useAuth';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
-import { spacing } from '../../theme';
+import { radius, shadows, spacing } from '../../theme';
 import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
 import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';
 
@@ -25,24 +28,44 @@ export function PasswordSignInForm() {
 
   return (
     <>
-      <EmailField control={control} returnKeyType="next" onSubmitEditing={() => setFocus('password')} />
-      <PasswordField control={control} onSubmitEditing={submitForm} />
-      <Button
-        variant="ghost"
-        label={t('welcome.forgotPassword')}
-        onPress={() => navigateWithEmail('/forgot-password')}
-        style={styles.forgotPassword}
-      />
-      <Button isLarge label={t('welcome.signIn')} isPending={isSubmitting} onPress={submitForm} />
-      <Button
-        variant="outline"
-        label={t('welcome.codeSignIn')}
-        onPress={() => navigateWithEmail('/code-sign-in')}
-      />
+      <Card style={styles.panel}>
+        <EmailField control={control} returnKeyType="next" onSubmitEditing={() => setFocus('password')} />
+        <PasswordField control={control} onSubmitEditing={submitForm} />
+        <Button
+          variant="ghost"
+          label={t('welcome.forgotPassword')}
+          onPress={() => navigateWithEmail('/forgot-password')}
+          style={styles.forgotPassword}
+        />
+        <Button isLarge label={t('welcome.signIn')} isPending={isSubmitting} onPress={submitForm} />
+        <Button
+          variant="outline"
+          label={t('welcome.codeSignIn')}
+          onPress={() => navigateWithEmail('/code-sign-in')}
+        />
+      </Card>
+      <Row canWrap style={styles.footer}>
+        <Text color="onSurfaceVariant">{t('welcome.newUser')}</Text>
+        <Button
+          variant="ghost"
+          label={t('welcome.createAccount')}
+          onPress={() => navigateWithEmail('/create-account')}
+          style={styles.footerButton}
+        />
+      </Row>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  panel: {
+    marginHorizontal: spacing.lg,
+    marginTop: -72,
+    padding: spacing.xl,
+    borderRadius: radius.panel,
+    boxShadow: shadows.lg,
+  },
+  footer: { justifyContent: 'center', gap: 0, marginTop: spacing.sm },
+  footerButton: { paddingHorizontal: spacing.sm },
   forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.sm, paddingHorizontal: 0 },
 });
