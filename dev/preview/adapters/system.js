@@ -1,3 +1,5 @@
+import './system.css';
+
 const backListeners = new Set();
 
 // Escape stands in for Android's back button.

@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** Provides `scrollToView(view)` for the nearest ScrollContent. */
+/** Provides `{ scrollViewRef, scrollToView(view) }` for the nearest ScrollContent or Sheet. */
 export const ScrollContext = createContext(null);

@@ -3,4 +3,4 @@ export { durations } from './durations';
 export { radius } from './radius';
 export { shadows } from './shadows';
 export { MIN_TOUCH_SIZE, spacing } from './spacing';
-export { fontAssets, typography } from './typography';
+export { fontAssets, MAX_FONT_SCALE, typography } from './typography';

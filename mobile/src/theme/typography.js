@@ -2,6 +2,9 @@ import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBol
 
 export const fontAssets = { Montserrat_600SemiBold };
 
+// Text follows the system's size up to WCAG's 200%. iOS goes to 357%, where one word is wider than the screen.
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   wordmark: { fontSize: 30, lineHeight: 38, fontFamily: 'Montserrat_600SemiBold' },
   display: { fontSize: 24, lineHeight: 32, fontFamily: 'Montserrat_600SemiBold' },

@@ -5,9 +5,20 @@ import { parseISO } from 'date-fns/parseISO';
 
 const MAX_RELATIVE_DAYS = 30;
 
+const numberFormatsByKey = new Map();
+
+// On Hermes, each Intl.NumberFormat resolves its locale and builds a formatter in platform code.
+function getNumberFormat(languageTag, options) {
+  const key = JSON.stringify([languageTag, options]);
+  if (!numberFormatsByKey.has(key)) {
+    numberFormatsByKey.set(key, new Intl.NumberFormat(languageTag, options));
+  }
+  return numberFormatsByKey.get(key);
+}
+
 export function createFormatters({ t, languageTag, unit }) {
   function formatNumber(value, options) {
-    return new Intl.NumberFormat(languageTag, options).format(value);
+    return getNumberFormat(languageTag, options).format(value);
   }
 
   function formatMoney(amount, currency) {

@@ -8,7 +8,7 @@ import { Field } from '../ui/Field';
 /** Binds an input other than a text field to a form. `children({ value, onChange })` renders the input. */
 export function FormField({ control, name, label, hint, children }) {
   const { t } = useTranslation();
-  const scrollToView = use(ScrollContext);
+  const scrollController = use(ScrollContext);
   const viewRef = useRef(null);
   const {
     field: { ref, value, onChange },
@@ -16,7 +16,7 @@ export function FormField({ control, name, label, hint, children }) {
   } = useController({ control, name });
 
   // react-hook-form calls `focus` on the first invalid field.
-  useImperativeHandle(ref, () => ({ focus: () => scrollToView?.(viewRef.current) }));
+  useImperativeHandle(ref, () => ({ focus: () => scrollController?.scrollToView(viewRef.current) }));
 
   return (
     <Field

@@ -22,7 +22,8 @@ export function PagedList({ query, renderItem, header, emptyState, ...listProps 
   }
 
   function handleEndReached() {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
+    // Removing the footer's spinner fires this event again, which would repeat a failed request without end.
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
       query.fetchNextPage();
     }
   }
@@ -43,6 +44,7 @@ export function PagedList({ query, renderItem, header, emptyState, ...listProps 
         refreshing={isRefreshing && !query.isPaused}
         onRefresh={handleRefresh}
         onEndReached={handleEndReached}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         {...listProps}

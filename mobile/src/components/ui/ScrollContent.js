@@ -1,8 +1,8 @@
-import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScrollContext } from '../../context/ScrollContext';
+import { useScrollController } from '../../hooks/useScrollController';
 import { spacing } from '../../theme';
 
 // Leaves room under the focused input for its error text and an ActionBar or button.
@@ -11,15 +11,7 @@ const KEYBOARD_CLEARANCE = 128;
 /** The scrolling body of a screen. It keeps the focused input above the keyboard. */
 export function ScrollContent({ style, children, ...scrollViewProps }) {
   const insets = useSafeAreaInsets();
-  const scrollViewRef = useRef(null);
-  const contentRef = useRef(null);
-
-  function scrollToView(view) {
-    view.measureLayout(contentRef.current, (left, top) =>
-      scrollViewRef.current.scrollTo({ y: top - spacing.lg }),
-    );
-  }
-
+  const { scrollViewRef, contentRef, scrollToView } = useScrollController();
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
@@ -33,7 +25,7 @@ export function ScrollContent({ style, children, ...scrollViewProps }) {
         collapsable={false}
         style={[styles.content, { paddingBottom: insets.bottom + spacing.xxl }, style]}
       >
-        <ScrollContext value={scrollToView}>{children}</ScrollContext>
+        <ScrollContext value={{ scrollViewRef, scrollToView }}>{children}</ScrollContext>
       </View>
     </KeyboardAwareScrollView>
   );

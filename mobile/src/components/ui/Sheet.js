@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { durations, radius, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Overlay } from './Overlay';
+import { SheetContent } from './SheetContent';
 import { Text } from './Text';
 
 /** A bottom sheet, open while it is mounted. `children` scroll, and `actions` are pinned below them. */
@@ -39,9 +40,7 @@ export function Sheet({ title, onClose, actions, isFullHeight, children }) {
             </Row>
           </View>
         </GestureDetector>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <SheetContent>{children}</SheetContent>
         {actions && (
           <Column gap="sm" style={[styles.actions, { borderColor: colors.divider }]}>
             {actions}
@@ -65,7 +64,6 @@ const styles = StyleSheet.create({
     opacity: 0.5,
   },
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   actions: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

@@ -14,7 +14,7 @@ export function SwitchRow({ label, switchLabel = label, value, onChange, disable
           onValueChange={onChange}
           disabled={disabled}
           thumbColor={colors.onNavy}
-          activeThumbColor={colors.onNavy}
+          ios_backgroundColor={colors.outline}
           trackColor={{ false: colors.outline, true: colors.primary }}
         />
       }

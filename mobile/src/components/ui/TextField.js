@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useInputText } from '../../hooks/useInputText';
-import { radius, spacing, typography } from '../../theme';
+import { MAX_FONT_SCALE, radius, spacing, typography } from '../../theme';
 import { Field } from './Field';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -51,6 +51,9 @@ export function TextField({
           aria-label={label}
           value={text}
           onChangeText={handleChangeText}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // By default the keyboard would close, and reopen for the next field.
+          submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : undefined}
           placeholderTextColor={colors.placeholder}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
