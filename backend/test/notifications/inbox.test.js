@@ -86,6 +86,16 @@ test('createNotifications stores nothing for a user who has a block with the act
   assert.deepEqual([await getUnreadCount(blocker), await getUnreadCount(otherUser)], [0, 1]);
 });
 
+test('createNotifications stores nothing for a deleted account', async () => {
+  const account = await createAccount(backend);
+  await getBody(account.api.delete('/me'));
+
+  await createWaitingReminder(account);
+
+  const { rowCount } = await backend.pool.query('SELECT FROM notifications WHERE user_id = $1', [account.id]);
+  assert.equal(rowCount, 0);
+});
+
 test('a later block hides a notification from the inbox and the unread count', async () => {
   const owner = await createOwner(backend);
   const { professional } = await createApplicant(owner);

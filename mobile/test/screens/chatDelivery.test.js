@@ -176,6 +176,26 @@ describe('against scripted socket events', () => {
     expect(await screen.findByText('Sent')).toBeOnTheScreen();
   });
 
+  function rejectReconnection(code) {
+    socketServer.rejectNextHandshake(code);
+    socketServer.dropConnections();
+  }
+
+  test('a handshake that fails during a server outage is retried', async () => {
+    const handleConnect = jest.fn();
+    services.socketClient.addListener('connect', handleConnect);
+
+    rejectReconnection('service_unavailable');
+
+    await waitFor(() => expect(handleConnect).toHaveBeenCalled());
+  });
+
+  test('a handshake that fails with invalid_session signs out', async () => {
+    rejectReconnection('invalid_session');
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
   async function replayLaterMessage() {
     await factories.sendMessage(owner, conversation, 'Later message');
     const messages = await factories.listMessages(owner, conversation);

@@ -1,4 +1,5 @@
-import { cleanupAsync, waitFor } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, cleanupAsync, waitFor } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 import { createServices } from '../../src/services/createServices';
 import { backend, factories, setUpBackend } from '../support/backend';
@@ -76,6 +77,8 @@ describe('Inbox', () => {
 });
 
 describe('local notifications', () => {
+  afterEach(() => focusManager.setFocused(undefined));
+
   test('launching the app does not ask for permission', async () => {
     const { tray } = await renderConnectedApp({ account: await factories.createOwner(backend) });
 
@@ -115,6 +118,30 @@ describe('local notifications', () => {
     await waitFor(() => expect(screen).toHavePathname(`/applications/${application.id}`));
     await pressButton('Back');
     await waitFor(() => expect(screen).toHavePathname('/postings'));
+  });
+
+  test("a tap on another account's notification opens nothing", async () => {
+    const { tray } = await renderConnectedApp({ account: await factories.createOwner(backend) });
+
+    await act(async () => tray.tapNotification({ target: { userId: 'other-user', path: '/notifications' } }));
+
+    expect(screen).toHavePathname('/postings');
+  });
+
+  test('in the background, a message in the open conversation raises one and stays unread', async () => {
+    const { professional, owner, conversation } = await factories.createInquiry(backend);
+    const { tray, queryClient } = await renderConnectedApp({
+      account: owner,
+      path: `/conversations/${conversation.id}`,
+    });
+    focusManager.setFocused(false);
+
+    await factories.sendMessage(professional, conversation, 'Hello');
+
+    await findPresentedNotification(tray);
+    await screen.findByText('Hello');
+    await waitFor(() => expect(queryClient.isFetching() + queryClient.isMutating()).toBe(0));
+    expect(await factories.getTotalUnreadCount(owner)).toBe(1);
   });
 
   test('a message in the open conversation raises none', async () => {

@@ -16,6 +16,8 @@ export async function startFakeSocketServer(apiUrl) {
   const httpServer = http.createServer((request, response) => forwardRequest(apiUrl, request, response));
   const socketServer = new Server(httpServer, { transports: ['websocket'], serveClient: false });
   const receivedPayloads = [];
+  const handshakeErrors = [];
+  socketServer.use((socket, next) => next(handshakeErrors.shift()));
   socketServer.on('connection', (socket) =>
     socket.on('message.send', (payload) => receivedPayloads.push(payload)),
   );
@@ -33,6 +35,10 @@ export async function startFakeSocketServer(apiUrl) {
     /** Emits each `[eventName, payload]` to the app, in order. */
     replayEvents(...events) {
       events.forEach(([eventName, payload]) => socketServer.emit(eventName, payload));
+    },
+
+    rejectNextHandshake(code) {
+      handshakeErrors.push(Object.assign(new Error('handshake rejected'), { data: { code } }));
     },
 
     dropConnections() {

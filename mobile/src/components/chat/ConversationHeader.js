@@ -28,8 +28,9 @@ export function ConversationHeader({ conversation }) {
       <AvatarContainer
         aria-label={openCounterpart && t('conversation.viewCounterpart', { name })}
         onPress={openCounterpart}
+        style={styles.avatar}
       >
-        <Avatar mediaId={counterpart.avatarMediaId} name={counterpart.name} size={MIN_TOUCH_SIZE} />
+        <Avatar mediaId={counterpart.avatarMediaId} name={counterpart.name} size={40} />
       </AvatarContainer>
       <Text variant="heading" role="heading" numberOfLines={2} onPress={openCounterpart} style={styles.name}>
         {name}
@@ -43,5 +44,6 @@ export function ConversationHeader({ conversation }) {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg - spacing.xxs, paddingBottom: spacing.sm },
+  avatar: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   name: { flex: 1 },
 });
