@@ -80,6 +80,10 @@ async function sendPhoto(context) {
   });
 }
 
+async function sendOwnerMessage(context) {
+  await sendMessage(context.owner, await openConversation(context), 'Hello');
+}
+
 function closeListing({ owner, listing }) {
   return getBody(owner.api.put(`/listings/${listing.id}/status`).send({ status: 'closed' }));
 }
@@ -94,6 +98,10 @@ function blockProfessional({ professional, owner }) {
 
 function deleteProfessional({ professional }) {
   return getBody(professional.api.delete('/me'));
+}
+
+function suspendProfessional({ professional }) {
+  return backend.pool.query('UPDATE users SET suspended_at = now() WHERE id = $1', [professional.id]);
 }
 
 const READERS = {
@@ -114,6 +122,7 @@ const ACCESS_TABLE = [
   ['professional', [applyToJob, blockOwner], OWN_DATA],
   ['owner', [], OWNER_DATA],
   ['owner', [openConversation], OWNER_DATA],
+  ['owner', [sendOwnerMessage], OWNER_DATA],
   ['owner', [sendPhoto], [...OWNER_DATA, ...PROFILE, 'chatPhoto']],
   ['owner', [applyToJob], [...OWNER_DATA, ...PROFILE, ...CREDENTIALS, 'resume']],
   ['owner', [applyWithoutResume], [...OWNER_DATA, ...PROFILE, ...CREDENTIALS]],
@@ -122,6 +131,7 @@ const ACCESS_TABLE = [
   ['owner', [applyToJob, sendPhoto, blockOwner], OWNER_DATA],
   ['owner', [applyToJob, sendPhoto, blockProfessional], OWNER_DATA],
   ['owner', [applyToJob, sendPhoto, deleteProfessional], OWNER_DATA],
+  ['owner', [applyToJob, suspendProfessional], OWNER_DATA],
   ['otherOwner', [applyToJob, sendPhoto], PUBLIC],
   ['otherProfessional', [applyToJob, sendPhoto], PUBLIC],
   ['otherProfessional', [closeListing], ['businessPhoto']],

@@ -154,6 +154,12 @@ describe('accepted files', () => {
     assert.deepEqual(await getBody(account.api.get(item.path).buffer()), pdf);
   });
 
+  test('a photo does not keep its file name', async () => {
+    const item = await uploadMedia(account, { kind: 'chat', fileName: 'Dana Reyes before.jpg' });
+
+    assert.equal(item.fileName, null);
+  });
+
   test('a document keeps a non-ASCII file name', async () => {
     const item = await uploadMedia(account, { kind: 'resume', fileName: 'Hồ sơ.PDF' });
 

@@ -82,6 +82,14 @@ describe('a repeated id', () => {
     assert.equal(response.status, 409);
   });
 
+  test('is a conflict if it has another kind', async () => {
+    const { account, photos } = await createPortfolio(['Fade']);
+
+    const response = await sendUpload(account, { id: photos[0].id, kind: 'resume' });
+
+    assert.equal(response.status, 409);
+  });
+
   test('does not replace a resume that an owner has received', async () => {
     const { professional, listing } = await createJobContext(backend);
     const resume = await uploadMedia(professional, { kind: 'resume', fileName: 'first.pdf' });
@@ -94,6 +102,15 @@ describe('a repeated id', () => {
 });
 
 describe('portfolio', () => {
+  test('POST /media orders the photos by sortOrder', async () => {
+    const account = await createAccount(backend);
+    await uploadMedia(account, { caption: 'Bob', sortOrder: 5 });
+
+    await uploadMedia(account, { caption: 'Fade', sortOrder: 2 });
+
+    assert.deepEqual(await listCaptions(account), ['Fade', 'Bob']);
+  });
+
   test('PUT /media/order puts the listed photos first', async () => {
     const { account, photos } = await createPortfolio(['Fade', 'Bob', 'Braids', 'Perm']);
 
@@ -124,6 +141,14 @@ describe('portfolio', () => {
     });
   }
 
+  test('PATCH /media/:id refuses a caption with a slur', async () => {
+    const { account, photos } = await createPortfolio(['Fade']);
+
+    const response = await account.api.patch(photos[0].path).send({ caption: 'wetback' });
+
+    assert.equal(response.body.error.fields.caption.code, 'offensive_language');
+  });
+
   for (const method of ['patch', 'delete']) {
     test(`${method.toUpperCase()} of another account's item is 404`, async () => {
       const { photos } = await createPortfolio(['Fade']);
@@ -151,6 +176,7 @@ describe('invalid input', () => {
     ['id', '42', 'invalid'],
     ['caption', 'x'.repeat(201), 'too_long'],
     ['caption', 'a\0b', 'invalid_character'],
+    ['caption', 'wetback', 'offensive_language'],
     ['sortOrder', '1e12', 'too_big'],
   ];
   for (const [fieldName, value, expectedCode] of invalidFields) {

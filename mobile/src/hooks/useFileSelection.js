@@ -1,14 +1,20 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { useToast } from './useToast';
 
 /**
  * `selectFiles(picker)` runs a function from services/filePickers. It calls `onPick` with the accepted files,
- * if any, and shows why a file was refused.
+ * if any, and shows why a file was refused. Unmounting discards a selection that is still being prepared.
  */
 export function useFileSelection(onPick) {
   const { showError } = useToast();
+  const { mutate, data, isPending } = useMutation({
+    mutationFn: (picker) => picker(),
+    onError: () => showError({ code: 'picker_failed' }),
+  });
 
-  function handleResults(results) {
+  // An effect event sees the latest `onPick`, which changes as uploads finish.
+  const handleResults = useEffectEvent((results) => {
     const files = results.flatMap((result) => result.file ?? []);
     const failedResult = results.find((result) => result.error);
     if (failedResult) {
@@ -17,13 +23,13 @@ export function useFileSelection(onPick) {
     if (files.length > 0) {
       onPick(files);
     }
-  }
-
-  const { mutate, isPending } = useMutation({
-    mutationFn: (picker) => picker(),
-    // Unlike a callback passed to `mutate`, this sees the latest `onPick`, which changes as uploads finish.
-    onSuccess: handleResults,
-    onError: () => showError({ code: 'picker_failed' }),
   });
+
+  useEffect(() => {
+    if (data) {
+      handleResults(data);
+    }
+  }, [data]);
+
   return { selectFiles: mutate, isPending };
 }
