@@ -9,14 +9,14 @@ import { createZonedFormatter } from './timeZones.js';
 export const EXPIRY_REMINDER_DAYS = 3;
 
 // @date-fns/tz is not used here, because it needs an Intl polyfill on Hermes.
-function getCurrentDate(timeZone) {
+function getCurrentDate(timeZone, currentTime = Date.now()) {
   const formatter = createZonedFormatter('en-US', {
     timeZone,
     year: 'numeric',
     month: 'numeric',
     day: 'numeric',
   });
-  const [month, day, year] = formatter.format(new Date()).match(/\d+/g).map(Number);
+  const [month, day, year] = formatter.format(currentTime).match(/\d+/g).map(Number);
   return new Date(year, month - 1, day);
 }
 
@@ -26,8 +26,8 @@ export function getDateAfterDays(dayCount, timeZone) {
 }
 
 /** Returns the number of days from today in `timeZone` to the YYYY-MM-DD `date`; negative for a past date. */
-export function countDaysUntil(date, timeZone) {
-  return differenceInCalendarDays(parseISO(date), getCurrentDate(timeZone));
+export function countDaysUntil(date, timeZone, currentTime) {
+  return differenceInCalendarDays(parseISO(date), getCurrentDate(timeZone, currentTime));
 }
 
 export function hasAvailabilityEnded({ availableUntil, timeZone }) {

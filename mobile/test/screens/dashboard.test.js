@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { backend, factories, setUpBackend } from '../support/backend';
 import { findHeading, pressButton, selectOption } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -37,6 +38,24 @@ describe('acceptance check 8: an active listing past its expiry, after the expir
     expect(await screen.findByRole('button', { name: /Past opening/ })).toHaveTextContent(/Expired/);
   });
 });
+
+test.each(['/postings', '/listings/:id/manage'])(
+  'the inquiry count at %s opens the Messages tab',
+  async (route) => {
+    const owner = await factories.createOwner(backend);
+    const professional = await factories.createProfessional(backend);
+    const listing = await factories.createRentalListing(owner);
+    await factories.sendMessage(professional, await factories.createConversation(professional, listing));
+    await renderApp({ account: owner });
+    await findHeading('Your postings');
+    act(() => router.navigate(route.replace(':id', listing.id)));
+
+    await pressButton('1 inquiry');
+
+    expect(await findHeading('Messages')).toBeOnTheScreen();
+    expect(router.canDismiss()).toBe(false);
+  },
+);
 
 describe('managing a posting', () => {
   test('an expired posting is reactivated with the default expiry', async () => {

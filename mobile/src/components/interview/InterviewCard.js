@@ -1,5 +1,6 @@
 import { isApplicationActive } from '@chairwell/common/applicationStatus.js';
 import { useTranslation } from 'react-i18next';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useInterviewTimeText } from '../../hooks/useInterviewTimeText';
 import { IconCaption } from '../listing/IconCaption';
 import { Card } from '../ui/Card';
@@ -27,7 +28,8 @@ function InterviewTimes({ application: { interview, listing } }) {
 export function InterviewCard({ application, role }) {
   const { t } = useTranslation('interviews');
   const { interview, status } = application;
-  const state = getInterviewState(interview);
+  const currentTime = useCurrentTime();
+  const state = getInterviewState(interview, currentTime);
   return (
     <Card title={t(`${state}.title`)}>
       {state !== 'past' && <Text color="onSurfaceVariant">{t(`${state}.message`, { context: role })}</Text>}

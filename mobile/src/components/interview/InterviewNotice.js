@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useInterviewTimeText } from '../../hooks/useInterviewTimeText';
 import { Notice } from '../ui/Notice';
 import { getInterviewState } from './interviewState';
@@ -7,7 +8,8 @@ import { getInterviewState } from './interviewState';
 export function InterviewNotice({ application: { interview, listing }, role }) {
   const { t } = useTranslation('interviews');
   const describeTime = useInterviewTimeText(listing.timeZone);
-  const state = interview && getInterviewState(interview);
+  const currentTime = useCurrentTime();
+  const state = interview && getInterviewState(interview, currentTime);
 
   if (state === 'scheduled') {
     const message = t('notice.scheduled', { time: describeTime(interview.startsAt).label });

@@ -4,6 +4,7 @@ import {
 } from '@chairwell/common/applicationLimits.js';
 import { interviewProposalSchema } from '@chairwell/common/schemas/applicationSchemas.js';
 import { useTranslation } from 'react-i18next';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useInterviewProposal } from '../../hooks/useInterviews';
 import { useToast } from '../../hooks/useToast';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
@@ -20,6 +21,7 @@ import { TimeSlotsInput } from './TimeSlotsInput';
 export function ProposalSheet({ application: { id, interview, listing }, onClose }) {
   const { t } = useTranslation('interviews');
   const { showSuccess } = useToast();
+  const currentTime = useCurrentTime();
   const proposal = useInterviewProposal(id);
   const form = useValidatedForm({
     schema: interviewProposalSchema,
@@ -39,7 +41,7 @@ export function ProposalSheet({ application: { id, interview, listing }, onClose
   return (
     <FormSheet title={t('propose.title')} form={form} submitLabel={t('propose.submit')} onClose={onClose}>
       <Text color="onSurfaceVariant">{t('propose.explanation')}</Text>
-      {interview && getInterviewState(interview) === 'scheduled' && (
+      {interview && getInterviewState(interview, currentTime) === 'scheduled' && (
         <Notice tone="warning" message={t('propose.replacementWarning')} />
       )}
       <FormField control={form.control} name="proposedTimes">

@@ -3,6 +3,7 @@ import { OPEN_LISTING_STATUSES } from '@chairwell/common/listingStatus.js';
 import { hasStatedPay } from '@chairwell/common/payFormatters.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { usePayText } from '../../hooks/usePayText';
 import { radius } from '../../theme';
 import { getListingIcon } from '../listing/listingIcons';
@@ -22,8 +23,9 @@ const STATUS_TONES = {
 
 function RemainingDays({ listing }) {
   const { t } = useTranslation('posting');
+  const currentTime = useCurrentTime();
   const endDates = [listing.expiresOn, listing.availableUntil].filter(Boolean);
-  const dayCount = Math.min(...endDates.map((date) => countDaysUntil(date, listing.timeZone)));
+  const dayCount = Math.min(...endDates.map((date) => countDaysUntil(date, listing.timeZone, currentTime)));
   return (
     <Text variant="footnote" color={dayCount <= EXPIRY_REMINDER_DAYS ? 'warning' : 'onSurfaceVariant'}>
       {dayCount > 0 ? t('card.daysLeft', { count: dayCount }) : t('card.lastDay')}
