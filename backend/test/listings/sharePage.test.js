@@ -6,6 +6,7 @@ import {
   createListingWithStatus,
   createOwner,
   createRentalListing,
+  setHoursUntilExpiry,
 } from '../factories/listingFactory.js';
 import { uploadMedia } from '../factories/mediaFactory.js';
 import { getBody } from '../support/getBody.js';
@@ -46,6 +47,13 @@ describe('access', () => {
       );
     });
   }
+
+  test('an active listing past expiresAt returns 410 before the expiry job runs', async () => {
+    const listing = await createJobListing(owner);
+    await setHoursUntilExpiry(backend, listing, -1);
+
+    assert.equal((await getPage(listing)).status, 410);
+  });
 
   test('a malformed id returns the 404 page', async () => {
     const response = await getPage({ id: 'not-an-id' });

@@ -103,6 +103,8 @@ for (const [description, applyChange] of Object.entries({
   'the subscriber blocks the owner': (subscriber) => createBlock(subscriber, owner),
   'the owner blocks the subscriber': (subscriber) => createBlock(owner, subscriber),
   'the search is deleted': ({ api, savedSearch }) => getBody(api.delete(`/saved-searches/${savedSearch.id}`)),
+  'the subscriber is suspended': ({ id }) =>
+    backend.pool.query('UPDATE users SET suspended_at = now() WHERE id = $1', [id]),
   'the subscriber becomes an owner': ({ api }) => getBody(api.put('/me/role').send({ role: 'owner' })),
 })) {
   test(`nothing is announced after ${description}`, async () => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createAccount } from '../factories/accountFactory.js';
 import { createBlock } from '../factories/chatFactory.js';
-import { createJobListing, createOwner } from '../factories/listingFactory.js';
+import { createJobListing, createListingWithStatus, createOwner } from '../factories/listingFactory.js';
 import { createProfessional } from '../factories/profileFactory.js';
 import { createSavedListing, insertListingCopies } from '../factories/searchFactory.js';
 import { getBody } from '../support/getBody.js';
@@ -94,14 +94,16 @@ test('a block hides the saved listings of the owner', async () => {
   assert.deepEqual((await getSavedPage(professional)).items, []);
 });
 
-test('saving a draft is a 404', async () => {
-  const professional = await createAccount(backend, { role: 'pro' });
-  const draft = await createJobListing(owner, { status: 'draft' });
+for (const status of ['draft', 'paused']) {
+  test(`saving a ${status} listing is a 404`, async () => {
+    const professional = await createAccount(backend, { role: 'pro' });
+    const listing = await createListingWithStatus(owner, status);
 
-  const response = await professional.api.put(`/saved-listings/${draft.id}`);
+    const response = await professional.api.put(`/saved-listings/${listing.id}`);
 
-  assert.equal(response.status, 404);
-});
+    assert.equal(response.status, 404);
+  });
+}
 
 test('the 501st saved listing is rejected', async () => {
   const professional = await createAccount(backend, { role: 'pro' });

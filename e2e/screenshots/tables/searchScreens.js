@@ -8,7 +8,7 @@ export const SEARCH_SCREENS = [
     name: 'map-selection',
     accountName: 'professional',
     path: '/home',
-    steps: ['search:toolbar.showMap', /^2 (jobs|empleos|việc làm)$/],
+    steps: ['search:kinds.rental', 'search:toolbar.showMap', /1[.,]100/],
   },
   { name: 'search-radius', accountName: 'professional', path: '/home', steps: [/: 25/] },
   { name: 'search-origin', accountName: 'professional', path: '/home', steps: [/Austin, TX/] },
