@@ -1,11 +1,12 @@
 import { getPasswordChangeSchema } from '@chairwell/common/schemas/accountSchemas.js';
 import { getClientAddress } from '../middleware/rateLimitMiddleware.js';
-import { collectAccountData } from '../models/accountExportModel.js';
 import { findUser } from '../models/userModel.js';
 import { deleteAccount } from '../services/accountDeletionService.js';
+import { createAccountArchive } from '../services/accountExportService.js';
 import { changePassword } from '../services/passwordChangeService.js';
 import { NotFoundError } from '../utils/apiError.js';
 import { parseInput } from '../utils/parseInput.js';
+import { sendMediaFile } from '../utils/sendMediaFile.js';
 
 export async function updatePassword(request, response) {
   const { id, sessionId } = request.user;
@@ -24,7 +25,8 @@ export async function updatePassword(request, response) {
 }
 
 export async function exportAccountData(request, response) {
-  response.json(await collectAccountData(request.app.locals.pool, request.user.id));
+  const stream = await createAccountArchive(request.app.locals, request.user.id);
+  await sendMediaFile(response, { stream, mime: 'application/zip' });
 }
 
 export async function deleteCurrentUser(request, response) {

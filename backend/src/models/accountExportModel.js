@@ -10,7 +10,8 @@ function buildExportQueries(userId) {
   const applicationIds = sql`SELECT id FROM applications WHERE pro_id = ${userId} OR owner_id = ${userId}`;
   return {
     businesses: sql`
-      SELECT id, name, type, address_label, lat, lng, description, photo_media_ids, created_at, deleted_at
+      SELECT id, name, type, address_label, lat, lng, country_code, time_zone, description, photo_media_ids,
+        created_at, deleted_at
       FROM businesses WHERE owner_id = ${userId} ORDER BY created_at`,
     listings: sql`
       SELECT ${LISTING_DETAIL_COLUMNS}

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readdir } from 'node:fs/promises';
 import { before, describe, test } from 'node:test';
+import { strFromU8, unzipSync } from 'fflate';
 import { ERASURE_JOB_NAME } from '../../src/services/accountErasureService.js';
 import { createAccountWithHistory } from '../factories/accountHistoryFactory.js';
 import { createApplicationContext } from '../factories/applicationFactory.js';
@@ -35,8 +36,28 @@ async function listMediaFiles() {
 }
 
 describe('GET /me/export', () => {
+  async function downloadArchive({ api }) {
+    const { 'data.json': dataFile, ...mediaFiles } = unzipSync(
+      await getBody(api.get('/me/export').responseType('blob')),
+    );
+    return { accountData: JSON.parse(strFromU8(dataFile)), mediaFiles };
+  }
+
+  for (const [kind, extension] of [
+    ['portfolio', 'jpg'],
+    ['resume', 'pdf'],
+  ]) {
+    test(`contains the ${kind} file`, async () => {
+      const { accountData, mediaFiles } = await downloadArchive(account);
+
+      const { id } = accountData.media.find((item) => item.kind === kind);
+      const expectedBytes = await getBody(account.api.get(`/media/${id}`).responseType('blob'));
+      assert.deepEqual(Buffer.from(mediaFiles[`${kind}/${id}.${extension}`]), expectedBytes);
+    });
+  }
+
   test('has data in every section for an account that used every feature', async () => {
-    const accountData = await getBody(account.api.get('/me/export'));
+    const { accountData } = await downloadArchive(account);
 
     const emptySections = Object.entries(accountData).filter(
       ([, section]) => !section || section.length === 0,
@@ -46,7 +67,7 @@ describe('GET /me/export', () => {
   });
 
   test('contains no password hash', async () => {
-    const accountData = await getBody(account.api.get('/me/export'));
+    const { accountData } = await downloadArchive(account);
 
     assert.doesNotMatch(JSON.stringify(accountData), /argon2/);
   });
@@ -57,7 +78,7 @@ describe('GET /me/export', () => {
       owner.api.put(`/applications/${application.id}/private-note`).send({ privateNote: 'Arrived late' }),
     );
 
-    const accountData = await getBody(professional.api.get('/me/export'));
+    const { accountData } = await downloadArchive(professional);
 
     assert.doesNotMatch(JSON.stringify(accountData), /Arrived late/);
   });

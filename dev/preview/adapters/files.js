@@ -20,9 +20,13 @@ export const files = {
 
   deleteAccountFiles: async () => {},
 
-  async shareTextFile({ fileName, mimeType, text }) {
+  async shareRemoteFile({ url, headers, fileName }) {
+    const response = await fetch(url, { headers });
+    if (!response.ok) {
+      throw new Error(`GET ${url} returned status ${response.status}`);
+    }
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    link.href = URL.createObjectURL(await response.blob());
     link.download = fileName;
     link.click();
   },

@@ -53,10 +53,9 @@ export const files = {
     [...cacheEntries, new Directory(Paths.document, UPLOAD_DIRECTORY_NAME)].forEach(deleteEntry);
   },
 
-  async shareTextFile({ fileName, mimeType, text }) {
+  async shareRemoteFile({ url, headers, fileName, mimeType }) {
     const file = new File(ensureDirectory(Paths.cache, EXPORT_DIRECTORY_NAME), fileName);
-    file.create({ overwrite: true });
-    file.write(text);
+    await File.downloadFileAsync(url, file, { headers, idempotent: true });
     await shareAsync(file.uri, { mimeType });
   },
 };

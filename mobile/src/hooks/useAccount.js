@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { applyPreferences, synchronizeAccount } from '../services/preferenceService';
@@ -7,7 +7,6 @@ import { useSession } from './useSession';
 
 const ACCOUNT_QUERY_KEY = ['account', '/me'];
 const PREFERENCE_RETRY_INTERVAL_MS = 30_000;
-const EXPORT_TIMEOUT_MS = 120_000;
 
 /** Keeps the cached user and the server's in step, and applies the account's settings on this phone. */
 export function useAccountSync() {
@@ -62,14 +61,16 @@ export function usePasswordChange() {
 }
 
 export function useDataExport() {
-  const { adapters } = useServices();
-  return useApiMutation(async (api) => {
-    const accountData = await api.get('/me/export', { timeout: EXPORT_TIMEOUT_MS });
-    await adapters.files.shareTextFile({
-      fileName: 'chairwell-data.json',
-      mimeType: 'application/json',
-      text: JSON.stringify(accountData, null, 2),
-    });
+  const { adapters, apiUrl } = useServices();
+  const { token } = useSession();
+  return useMutation({
+    mutationFn: () =>
+      adapters.files.shareRemoteFile({
+        url: `${apiUrl}/me/export`,
+        headers: { Authorization: `Bearer ${token}` },
+        fileName: 'chairwell-data.zip',
+        mimeType: 'application/zip',
+      }),
   });
 }
 

@@ -50,11 +50,17 @@ test('deleteFile accepts a file that is already deleted', async () => {
   expect(file.exists).toBe(false);
 });
 
-test('shareTextFile shares a file that contains the text', async () => {
-  await files.shareTextFile({ fileName: 'export.json', mimeType: 'application/json', text: '{}' });
+test('shareRemoteFile downloads with the headers over an earlier file, and shares the result', async () => {
+  const earlierFile = writeCacheFile('Exports/export.zip');
+  const downloadFile = jest.spyOn(File, 'downloadFileAsync');
+  const url = 'https://chairwell.test/me/export';
+  const headers = { Authorization: 'Bearer token' };
 
-  const [uri, options] = shareAsync.mock.lastCall;
-  expect([await new File(uri).text(), options]).toEqual(['{}', { mimeType: 'application/json' }]);
+  await files.shareRemoteFile({ url, headers, fileName: 'export.zip', mimeType: 'application/zip' });
+
+  expect(downloadFile).toHaveBeenCalledWith(url, expect.any(File), expect.objectContaining({ headers }));
+  expect(await earlierFile.text()).toContain(url);
+  expect(shareAsync).toHaveBeenCalledWith(earlierFile.uri, { mimeType: 'application/zip' });
 });
 
 describe('ending the session', () => {

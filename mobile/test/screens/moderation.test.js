@@ -95,7 +95,7 @@ describe('moderator screens', () => {
     await renderApp({ account: moderator, path: `/reports/${report.id}` });
 
     await confirmAction('Remove listing');
-    await screen.findByText('Listing removed');
+    await screen.findByText('Since removed');
     await confirmAction('Suspend account');
 
     expect(await screen.findByText('Suspended')).toBeOnTheScreen();

@@ -12,6 +12,7 @@ export function ReportBadges({ report }) {
   return (
     <Row canWrap>
       <Badge tone={report.resolvedAt ? 'neutral' : 'error'} label={t(`reasons.${reasonCode}`)} />
+      {report.resolvedAt && <Badge tone="success" label={t('resolved')} />}
       <Text variant="caption" color="onSurfaceVariant">
         {t(`targetTypes.${report.targetType}`)} · {formatAge(report.createdAt)}
       </Text>

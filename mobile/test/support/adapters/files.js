@@ -11,6 +11,6 @@ export function createFiles() {
     resolveDocumentUri: jest.fn((storedUri) => storedUri),
     deleteFile: jest.fn(async () => {}),
     deleteAccountFiles: jest.fn(async () => {}),
-    shareTextFile: jest.fn(async () => {}),
+    shareRemoteFile: jest.fn(async () => {}),
   };
 }

@@ -1,6 +1,7 @@
 import { DELETION_KEYWORD, deletionConfirmationSchema } from '@chairwell/common/schemas/accountSchemas.js';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/form/FormTextField';
+import { DataExportRow } from '../../../components/settings/DataExportRow';
 import { Header } from '../../../components/ui/Header';
 import { MenuCard } from '../../../components/ui/MenuCard';
 import { MenuRow } from '../../../components/ui/MenuRow';
@@ -8,7 +9,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { OnlineButton } from '../../../components/ui/OnlineButton';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
-import { useAccountDeletion } from '../../../hooks/useAccount';
+import { useAccountDeletion, useDataExport } from '../../../hooks/useAccount';
 import { useToast } from '../../../hooks/useToast';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 
@@ -22,6 +23,7 @@ export default function AccountDeletionScreen() {
   const { t } = useTranslation('settings');
   const { showSuccess } = useToast();
   const accountDeletion = useAccountDeletion();
+  const dataExport = useDataExport();
   const { control, submitForm, isSubmitting } = useValidatedForm({
     schema: deletionConfirmationSchema,
     defaultValues: { confirmation: '' },
@@ -45,6 +47,9 @@ export default function AccountDeletionScreen() {
             />
           ))}
         </MenuCard>
+        <MenuCard>
+          <DataExportRow dataExport={dataExport} />
+        </MenuCard>
         <FormTextField
           control={control}
           name="confirmation"
@@ -59,6 +64,7 @@ export default function AccountDeletionScreen() {
           variant="danger"
           label={t('deletion.submit')}
           isPending={isSubmitting}
+          disabled={dataExport.isPending}
           onPress={submitForm}
         />
       </ScrollContent>

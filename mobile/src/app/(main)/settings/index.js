@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountSection } from '../../../components/settings/AccountSection';
+import { HelpSection } from '../../../components/settings/HelpSection';
 import { PreferencesSection } from '../../../components/settings/PreferencesSection';
 import { SettingsSection } from '../../../components/settings/SettingsSection';
 import { ConfirmDialog } from '../../../components/ui/ConfirmDialog';
@@ -11,13 +12,11 @@ import { MenuRow } from '../../../components/ui/MenuRow';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { useSignOut } from '../../../hooks/useAuth';
-import { useLegalPages } from '../../../hooks/useLegalPages';
 import { useSession } from '../../../hooks/useSession';
 
 export default function SettingsMenuScreen() {
   const { t } = useTranslation('settings');
   const { user } = useSession();
-  const openLegalPage = useLegalPages();
   const signOut = useSignOut();
   const [isSignOutDialogOpen, setIsSignOutDialogOpen] = useState(false);
 
@@ -42,25 +41,7 @@ export default function SettingsMenuScreen() {
         )}
         <PreferencesSection />
         <AccountSection />
-        <SettingsSection title={t('sections.help')}>
-          <MenuRow
-            icon="information-circle-outline"
-            label={t('about.title')}
-            onPress={() => router.push('/settings/about')}
-          />
-          <MenuRow
-            role="link"
-            icon="reader-outline"
-            label={t('legal.terms')}
-            onPress={() => openLegalPage('terms')}
-          />
-          <MenuRow
-            role="link"
-            icon="shield-checkmark-outline"
-            label={t('legal.privacy')}
-            onPress={() => openLegalPage('privacy')}
-          />
-        </SettingsSection>
+        <HelpSection />
         <MenuCard>
           <MenuRow
             icon="log-out-outline"
