@@ -1,3 +1,7 @@
+const { availableParallelism } = require('node:os');
+
+// Each worker runs a backend with its own PostgreSQL connections.
+const MAX_WORKER_COUNT = 4;
 const ESM_PACKAGES = [
   'react-native',
   '@react-native',
@@ -10,6 +14,7 @@ const ESM_PACKAGES = [
 ];
 
 function buildProject(platform) {
+  const caller = { name: 'metro', bundler: 'jest', engine: 'hermes', platform };
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
@@ -21,10 +26,8 @@ function buildProject(platform) {
     moduleNameMapper: { '^axios$': require.resolve('axios') },
     // As in Metro, React Compiler transforms the app's source and no dependency.
     transform: {
-      '/mobile/src/.+\\.js$': [
-        'babel-jest',
-        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
-      ],
+      '/mobile/src/.+\\.js$': ['babel-jest', { caller: { ...caller, supportsReactCompiler: true } }],
+      '\\.[jt]sx?$': ['babel-jest', { caller }],
     },
     transformIgnorePatterns: [
       `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
@@ -33,4 +36,8 @@ function buildProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(buildProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(buildProject),
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  testTimeout: 120_000,
+};

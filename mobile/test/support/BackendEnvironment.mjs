@@ -29,10 +29,22 @@ async function startFakeApi() {
 /** Lets a test start the real backend or the fake API, as plain Node modules outside Jest's module sandbox. */
 export default class BackendEnvironment extends TestEnvironment {
   customExportConditions = ['require', 'react-native'];
+  #timers = [];
 
   async setup() {
     await super.setup();
     this.global.startBackend = startBackend;
     this.global.startFakeApi = startFakeApi;
+    this.global.setTimeout = (...timerArguments) => {
+      const timer = setTimeout(...timerArguments);
+      this.#timers.push(timer);
+      return timer;
+    };
+  }
+
+  async teardown() {
+    // A pending timer, such as the query cache's, would keep the worker alive and the file's modules in memory.
+    this.#timers.forEach(clearTimeout);
+    await super.teardown();
   }
 }

@@ -17,6 +17,9 @@ export default function MainLayout() {
         </Stack.Protected>
         <Stack.Protected guard={user.role === 'owner'}>
           <Stack.Screen name="(owner)" />
+          <Stack.Screen name="listings/new" />
+          <Stack.Screen name="businesses/new" />
+          <Stack.Screen name="businesses/[id]/edit" />
         </Stack.Protected>
       </Stack>
       <NotificationObserver />
