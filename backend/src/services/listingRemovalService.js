@@ -1,8 +1,6 @@
 import { markListingRemoved } from '../models/listingModel.js';
 import { closeListingApplications } from './applicationClosureService.js';
 
-export { setOwnerListingsHidden } from '../models/listingModel.js';
-
 /** Closes a listing permanently, hides its content from other users, and rejects its active applications. */
 export async function removeListing(dependencies, transaction, { listingId, actorId }) {
   await markListingRemoved(transaction, listingId);

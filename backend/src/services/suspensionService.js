@@ -1,10 +1,10 @@
 import { runInTransaction } from '../models/database.js';
+import { setOwnerListingsHidden } from '../models/listingModel.js';
 import { markTargetReportsResolved } from '../models/reportModel.js';
 import { deleteSuspendedEmail, insertSuspendedEmail } from '../models/suspendedEmailModel.js';
 import { clearSuspension, markUserSuspended } from '../models/suspensionModel.js';
 import { NotFoundError } from '../utils/apiError.js';
 import { computeEmailHmac } from '../utils/hmac.js';
-import { setOwnerListingsHidden } from './listingRemovalService.js';
 import { recordModerationAction } from './moderationActionService.js';
 import { revokeUserSessions } from './sessionService.js';
 

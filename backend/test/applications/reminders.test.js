@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setOwnerListingsHidden } from '../../src/models/listingModel.js';
 import { sendApplicantReminders } from '../../src/services/applicantReminderService.js';
 import { createApplication, createApplicationContext } from '../factories/applicationFactory.js';
 import { createBlock } from '../factories/chatFactory.js';
@@ -64,6 +65,13 @@ test('one reminder counts the applicants to all jobs', async () => {
 test('a blocked applicant causes no reminder', async () => {
   const { professional, owner } = await createApplicationContext(backend);
   await createBlock(professional, owner);
+
+  assert.deepEqual(await collectReminderCounts(owner, [DUE_AT]), []);
+});
+
+test('a suspended owner gets no reminder', async () => {
+  const { owner } = await createApplicationContext(backend);
+  await setOwnerListingsHidden(backend.pool, { ownerId: owner.id, isHidden: true });
 
   assert.deepEqual(await collectReminderCounts(owner, [DUE_AT]), []);
 });

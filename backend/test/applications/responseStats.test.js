@@ -6,6 +6,7 @@ import {
   setApplicationStatus,
 } from '../factories/applicationFactory.js';
 import { createBlock, createConversation, sendMessage } from '../factories/chatFactory.js';
+import { createBusiness } from '../factories/listingFactory.js';
 import { createProfessional } from '../factories/profileFactory.js';
 import { getBody } from '../support/getBody.js';
 import { setUpBackend } from '../support/setUpBackend.js';
@@ -27,8 +28,8 @@ const ACTIONS = {
   sendApplicantMessage: (context) => sendConversationMessage(context.professional, context),
 };
 
-/** Creates an application for each `[ageHours, actionName]`, and returns the business's `responseStats`. */
-async function measureResponseStats(applicationRows) {
+/** Returns an owner whose business has an application for each `[ageHours, actionName]`. */
+async function createOwnerWithApplications(applicationRows) {
   const { owner, listing } = await createJobContext(backend);
   for (const [ageHours, actionName] of applicationRows) {
     const professional = await createProfessional(backend);
@@ -39,7 +40,16 @@ async function measureResponseStats(applicationRows) {
     );
     await ACTIONS[actionName]({ professional, owner, listing, application });
   }
-  return (await getBody(owner.api.get(`/businesses/${owner.business.id}`))).responseStats;
+  return owner;
+}
+
+async function fetchResponseStats(owner, business) {
+  return (await getBody(owner.api.get(`/businesses/${business.id}`))).responseStats;
+}
+
+async function measureResponseStats(applicationRows) {
+  const owner = await createOwnerWithApplications(applicationRows);
+  return fetchResponseStats(owner, owner.business);
 }
 
 const FOUR_RESPONSES = Array(4).fill([1, 'shortlist']);
@@ -84,4 +94,25 @@ test('a business that never responds has a rate of 0 and no response time', asyn
   const responseStats = await measureResponseStats(Array(5).fill([100, 'view']));
 
   assert.deepEqual(responseStats, { applicationCount: 5, responseRate: 0, medianResponseSeconds: null });
+});
+
+test('a later status change does not lengthen the response time', async () => {
+  const owner = await createOwnerWithApplications([[100, 'shortlist'], ...Array(4).fill([1, 'ignore'])]);
+  const {
+    rows: [application],
+  } = await backend.pool.query(
+    `UPDATE applications SET responded_at = created_at + interval '60 seconds'
+     WHERE owner_id = $1 AND status = 'shortlisted' RETURNING id`,
+    [owner.id],
+  );
+
+  await setApplicationStatus(owner, application, 'hired');
+
+  assert.equal((await fetchResponseStats(owner, owner.business)).medianResponseSeconds, 60);
+});
+
+test("applications to the owner's other business are not counted", async () => {
+  const owner = await createOwnerWithApplications(Array(5).fill([100, 'ignore']));
+
+  assert.equal(await fetchResponseStats(owner, await createBusiness(owner)), null);
 });

@@ -10,7 +10,7 @@ import { createJobListing, createOwner, createRentalListing } from '../factories
 import { uploadMedia } from '../factories/mediaFactory.js';
 import { createProfessional } from '../factories/profileFactory.js';
 import { setUpBackend } from '../support/setUpBackend.js';
-import { fetchApplication, fetchNotifications } from './applicationRequests.js';
+import { fetchApplication, fetchNotifications, putStatus } from './applicationRequests.js';
 
 const backend = await setUpBackend();
 
@@ -140,6 +140,16 @@ test('the owner can read the attached resume after the professional uploads a ne
 
   assert.equal((await fetchApplication(context.owner, application)).resumeMediaId, resume.id);
   assert.equal((await context.owner.api.get(`/media/${resume.id}`)).status, 200);
+});
+
+test('withdrawing detaches the resume', async () => {
+  const context = await createJobContext(backend);
+  const resume = await uploadMedia(context.professional, { kind: 'resume' });
+  const { body: application } = await postApplication(context, { resumeMediaId: resume.id });
+
+  await putStatus(context.professional, application, 'withdrawn');
+
+  assert.equal((await fetchApplication(context.owner, application)).resumeMediaId, null);
 });
 
 test('the resume of another professional cannot be attached', async () => {

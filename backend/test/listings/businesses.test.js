@@ -153,6 +153,15 @@ describe('DELETE /businesses/:id', () => {
     assert.equal((await deleteBusiness(owner)).body.error.code, 'business_in_use');
   });
 
+  test("a job with an applicant at the owner's other business does not prevent it", async () => {
+    const owner = await createOwner(backend);
+    const otherBusiness = await createBusiness(owner);
+    const listing = await createJobListing(owner, { businessId: otherBusiness.id });
+    await createApplication(await createProfessional(backend), listing);
+
+    assert.equal((await deleteBusiness(owner)).status, 204);
+  });
+
   test('its listings leave the dashboard', async () => {
     const owner = await createOwner(backend);
     await createListingWithStatus(owner, 'closed');

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { runInTransaction } from '../../src/models/database.js';
-import { removeListing, setOwnerListingsHidden } from '../../src/services/listingRemovalService.js';
+import { setOwnerListingsHidden } from '../../src/models/listingModel.js';
+import { removeListing } from '../../src/services/listingRemovalService.js';
 import { createApplication } from '../factories/applicationFactory.js';
 import { createBlock, createConversation } from '../factories/chatFactory.js';
 import {

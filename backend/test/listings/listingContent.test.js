@@ -9,8 +9,11 @@ import {
   createJobListing,
   createOwner,
   createRentalListing,
+  deactivateListing,
   setHoursUntilExpiry,
 } from '../factories/listingFactory.js';
+import { createProfessional } from '../factories/profileFactory.js';
+import { createSavedListing } from '../factories/searchFactory.js';
 import { getBody } from '../support/getBody.js';
 import { setUpBackend } from '../support/setUpBackend.js';
 
@@ -143,6 +146,17 @@ for (const route of ['/me/listings', '/businesses/:id/listings']) {
   });
 }
 
+test('a saved listing has no description while it is paused', async () => {
+  const [owner, professional] = [await createOwner(backend), await createProfessional(backend)];
+  const listing = await createJobListing(owner, { description: 'Tuesday to Saturday' });
+  await createSavedListing(professional, listing);
+
+  await deactivateListing(owner, listing, 'paused');
+
+  const { items } = await getBody(professional.api.get('/saved-listings'));
+  assert.equal(items[0].description, null);
+});
+
 describe('a repeated id', () => {
   test('concurrent requests create one listing', async () => {
     const owner = await createOwner(backend);
@@ -181,6 +195,17 @@ describe('PUT /listings/:id', () => {
     const editedListing = await getBody(owner.api.put(`/listings/${listing.id}`).send(input));
 
     assert.deepEqual(editedListing, { ...listing, title: 'Edited title' });
+  });
+
+  test('an active rental cannot be given a last available day that has passed', async () => {
+    const owner = await createOwner(backend);
+    const listing = await createRentalListing(owner);
+
+    const response = await owner.api
+      .put(`/listings/${listing.id}`)
+      .send({ ...listing, availableUntil: '2020-01-01' });
+
+    assert.equal(response.body.error.fields.availableUntil.code, 'availability_ended');
   });
 
   test('a draft can be saved with its stored expiry date after that leaves the allowed range', async () => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { setOwnerListingsHidden } from '../../src/services/listingRemovalService.js';
+import { setOwnerListingsHidden } from '../../src/models/listingModel.js';
 import {
   createJobListing,
   createListingWithStatus,

@@ -15,6 +15,7 @@ export const HIRING_SCREENS = [
     name: 'application',
     accountName: 'professional',
     path: '/applications/:applicationId',
+    steps: [/\d:00/],
     isFullLength: true,
   },
   {
@@ -64,12 +65,19 @@ export const HIRING_SCREENS = [
     steps: ['interviews:propose.again', 'interviews:slot.add'],
   },
   {
+    name: 'time-picker',
+    accountName: 'owner',
+    path: '/applications/:applicationId',
+    steps: ['interviews:propose.again', /: 10:00/],
+  },
+  {
     name: 'private-note',
     accountName: 'owner',
     path: '/applications/:applicationId',
     steps: ['applications:privateNote.add'],
   },
   { name: 'business', accountName: 'owner', path: '/business' },
+  { name: 'delete-business', accountName: 'owner', path: '/business', steps: [/Juniper/] },
   { name: 'new-business', accountName: 'owner', path: '/businesses/new' },
   { name: 'edit-business', accountName: 'owner', path: '/businesses/:businessId/edit', isFullLength: true },
   {
