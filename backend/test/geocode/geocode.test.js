@@ -7,6 +7,7 @@ import { AUSTIN_COORDINATES, createAccount } from '../factories/accountFactory.j
 import { GAZETTEER_TEMPLATE } from '../support/gazetteerTemplate.js';
 import { getBody } from '../support/getBody.js';
 import { setUpBackend } from '../support/setUpBackend.js';
+import { LABEL_CASES } from './labelCases.js';
 
 const BOSTON_COORDINATES = { lat: 42.3601, lng: -71.0589 };
 
@@ -29,112 +30,9 @@ function testFirstResults(fieldName, rows) {
   }
 }
 
-describe('city names', () => {
-  testFirstResults('label', [
-    ['Austin, TX', 'Austin, TX'],
-    ['austin texas', 'Austin, TX'],
-    ['Austin, MN, USA', 'Austin, MN'],
-    ['St. Louis', 'St. Louis, MO'],
-    ['Saint Louis, MO', 'St. Louis, MO'],
-    ['Ft Worth', 'Fort Worth, TX'],
-    ['Billings MT', 'Billings, MT'],
-    ['NYC', 'New York City, NY'],
-    ['New York', 'New York City, NY'],
-    ['LA', 'Los Angeles, CA'],
-    ['Washington, D.C.', 'Washington, DC'],
-    ['Richmond, CA', 'Richmond, CA'],
-    ['Toronto, CA', 'Toronto, ON'],
-    ['Montreal', 'Montréal, QC'],
-    ['Montréal', 'Montréal, QC'],
-    ['Ciudad de México', 'Mexico City, Mexico'],
-    ['Sài Gòn', 'Ho Chi Minh City, Vietnam'],
-    ['London', 'London, England'],
-    ['London, Ontario, Canada', 'London, ON'],
-    ['Nevada, MO', 'Nevada, MO'],
-    ['Paris, Texas', 'Paris, TX'],
-    ['Charleston West Virginia', 'Charleston, WV'],
-    ['Singapore', 'Singapore, Singapore'],
-  ]);
-});
-
-describe('abbreviations', () => {
-  testFirstResults('label', [
-    ['Sydney NSW', 'Sydney, New South Wales'],
-    ['1 George St, Sydney NSW 2000, Australia', 'Sydney, New South Wales'],
-    ['Brisbane QLD', 'Brisbane, Queensland'],
-    ['Monterrey, N.L.', 'Monterrey, Nuevo León'],
-    ['Vancouver WA', 'Vancouver, WA'],
-    ['Perth WA', 'Perth, Western Australia'],
-    ['N Las Vegas', 'North Las Vegas, NV'],
-    ['DC', 'Washington, DC'],
-    ['ATX', 'Austin, TX'],
-  ]);
-});
-
-describe('districts and vicinities', () => {
-  testFirstResults('label', [
-    ['Downtown Austin', 'Austin, TX'],
-    ['Downtown LA', 'Los Angeles, CA'],
-    ['Austin area', 'Austin, TX'],
-    ['South Tampa', 'Tampa, FL'],
-    ['Deep Ellum Dallas TX', 'Dallas, TX'],
-    ['Shoreditch London', 'London, England'],
-    ['TP. Hồ Chí Minh', 'Ho Chi Minh City, Vietnam'],
-    ['Greater Sudbury', 'Greater Sudbury, ON'],
-    ['North Hollywood', 'North Hollywood, CA'],
-  ]);
-});
-
-describe('misspellings', () => {
-  testFirstResults('label', [
-    ['Huston TX', 'Houston, TX'],
-    ['Bufalo, New York', 'Buffalo, NY'],
-    ['Albequerque', 'Albuquerque, NM'],
-  ]);
-});
-
-describe('type-ahead', () => {
-  testFirstResults('label', [
-    ['Aus', 'Austin, TX'],
-    ['St. L', 'St. Louis, MO'],
-    ['San Di', 'San Diego, CA'],
-    ['Austin, T', 'Austin, TX'],
-    ['portland mai', 'Portland, ME'],
-    ['Austin, TX 787', 'Austin, TX'],
-    ['1100 S Lamar Blvd, Aus', 'Austin, TX'],
-  ]);
-});
-
-describe('postal codes', () => {
-  testFirstResults('label', [
-    ['78704', 'Austin, TX 78704'],
-    ['78704-1234', 'Austin, TX 78704'],
-    ['TX 78704', 'Austin, TX 78704'],
-    ['02134', 'Allston, MA 02134'],
-    ['20500', 'Washington, DC 20500'],
-    ['00901', 'San Juan, PR 00901'],
-    ['m5v 2t6', 'Toronto, ON M5V'],
-    ['M5V2T6', 'Toronto, ON M5V'],
-    ['1100 S Lamar Blvd, Austin, TX 78704', 'Austin, TX 78704'],
-    ['1100 S Lamar Blvd, Austin, TX 78704, USA', 'Austin, TX 78704'],
-    ['1100 S Lamar Blvd 78704', 'Austin, TX 78704'],
-    ['1100 S Lamar Blvd Suite 200, 78704', 'Austin, TX 78704'],
-    ['290 Bremner Blvd, Toronto, ON M5V 3L9', 'Toronto, ON M5V'],
-  ]);
-});
-
-describe('numbers that are not ZIP codes', () => {
-  testFirstResults('label', [
-    ['10001 Westheimer Rd, Houston, TX', 'Houston, TX'],
-    ['10001 Westheimer Rd Houston', 'Houston, TX'],
-    ['350 Broadway New York NY', 'New York City, NY'],
-    ['100 Main St St Louis MO', 'St. Louis, MO'],
-    ['12 Oak Ave Suite 10001 Round Rock TX', 'Round Rock, TX'],
-    ['Berlin 10115', 'Berlin, Germany'],
-    ['Torstraße 1, 10119 Berlin', 'Berlin, Germany'],
-    ['10 Downing St, London SW1A 2AA', 'London, England'],
-  ]);
-});
+for (const [topic, rows] of Object.entries(LABEL_CASES)) {
+  describe(topic, () => testFirstResults('label', rows));
+}
 
 describe('text that names no city', () => {
   for (const query of [
