@@ -1,10 +1,16 @@
-import { createConversation, sendMessage } from '@chairwell/backend/test/factories/chatFactory.js';
+import {
+  createConversation,
+  markConversationRead,
+  sendMessage,
+} from '@chairwell/backend/test/factories/chatFactory.js';
 
 /** `bodies` alternate between the professional, who writes first, and the owner. */
 async function seedConversation(professional, listing, bodies) {
   const conversation = await createConversation(professional, listing);
   for (const [index, body] of bodies.entries()) {
-    await sendMessage(index % 2 ? listing.owner : professional, conversation, body);
+    const sender = index % 2 ? listing.owner : professional;
+    const { sequenceNumber } = await sendMessage(sender, conversation, body);
+    await markConversationRead(sender, conversation, sequenceNumber);
   }
 }
 

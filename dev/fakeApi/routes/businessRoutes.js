@@ -3,7 +3,13 @@ import { parseInput } from '@chairwell/backend/src/utils/parseInput.js';
 import { businessSchema } from '@chairwell/common/schemas/businessSchemas.js';
 import { selectPage } from '../entities.js';
 
-const BUSINESS_DEFAULTS = { countryCode: 'US', timeZone: 'UTC', currency: 'USD', responseStats: null };
+const BUSINESS_DEFAULTS = {
+  countryCode: 'US',
+  timeZone: 'UTC',
+  currency: 'USD',
+  responseStats: null,
+  photoPaths: [],
+};
 
 export function addBusinessRoutes(app, { businesses, isPairBlocked }) {
   function saveBusiness(user, input) {

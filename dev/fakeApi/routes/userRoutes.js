@@ -2,7 +2,7 @@ import { requireRole } from '@chairwell/backend/src/middleware/sessionMiddleware
 import { parseInput } from '@chairwell/backend/src/utils/parseInput.js';
 import { profileSchema } from '@chairwell/common/schemas/profileSchemas.js';
 import { preferencesSchema, roleChangeSchema } from '@chairwell/common/schemas/userSchemas.js';
-import { buildUser } from '../entities.js';
+import { buildUser, selectPage } from '../entities.js';
 
 export function addUserRoutes(app, store) {
   const { applications, profiles, users } = store;
@@ -27,6 +27,8 @@ export function addUserRoutes(app, store) {
   app.put('/me/profile', requireRole('pro'), ({ user, body }, response) => {
     response.json(profiles.saveRow({ ...parseInput(profileSchema, body), id: user.id, userId: user.id }));
   });
+
+  app.get('/me/media', ({ query }, response) => response.json(selectPage([], query)));
 
   app.get('/profiles/:id', ({ user, params }, response) => {
     const { lat, lng, radiusKm, ...profile } = profiles.getRow(params.id, ({ id }) =>

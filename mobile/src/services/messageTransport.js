@@ -3,7 +3,7 @@ const ACK_TIMEOUT_MS = 8000;
 /** Emits `message.send` and resolves with its acknowledgement. Rejects with an error that has a `code`. */
 export function emitMessage(socketClient, payload, signal) {
   return new Promise((resolve, reject) => {
-    const timeoutTimer = setTimeout(handleInterruption, ACK_TIMEOUT_MS);
+    const timeoutTimer = setTimeout(handleTimeout, ACK_TIMEOUT_MS);
     const removeListeners = [
       addReplyListener('message.ack', resolve),
       addReplyListener('error', (error) => reject(Object.assign(new Error(), error))),
@@ -23,6 +23,12 @@ export function emitMessage(socketClient, payload, signal) {
       stopListening();
       const error = new Error(`no acknowledgement for clientId "${payload.clientId}"`);
       reject(Object.assign(error, { code: 'unreachable' }));
+    }
+
+    // After a switch from Wi-Fi to cellular, a socket can report itself connected until its ping times out.
+    function handleTimeout() {
+      handleInterruption();
+      socketClient.replaceConnection();
     }
 
     function stopListening() {

@@ -32,6 +32,7 @@ export function createSocketClient({ apiUrl, sessionStore, onUnauthorized }) {
 
   return {
     isConnected,
+    replaceConnection,
 
     /** Connects whenever there is a session. Returns a function that stops doing so. */
     startConnection() {
