@@ -14,6 +14,11 @@ function verifyCode(body) {
   return backend.api.post('/auth/code/verify').send(body);
 }
 
+function sendIncorrectCodes({ email, code }, attemptCount) {
+  const incorrectCode = code === '000000' ? '111111' : '000000';
+  return Promise.all(Array.from({ length: attemptCount }, () => verifyCode({ email, code: incorrectCode })));
+}
+
 test('the first verified code creates an account without a role', async () => {
   const { email, code } = await requestCode();
 
@@ -53,14 +58,22 @@ for (const { failureCount, expectedStatus } of [
 ]) {
   test(`the correct code returns ${expectedStatus} after ${failureCount} failed attempts`, async () => {
     const { email, code } = await requestCode();
-    const incorrectCode = code === '000000' ? '111111' : '000000';
-    await Promise.all(Array.from({ length: failureCount }, () => verifyCode({ email, code: incorrectCode })));
+    await sendIncorrectCodes({ email, code }, failureCount);
 
     const response = await verifyCode({ email, code });
 
     assert.equal(response.status, expectedStatus);
   });
 }
+
+test('a new code works after 5 failed attempts at the earlier one', async () => {
+  const { email, code } = await requestCode();
+  await sendIncorrectCodes({ email, code }, 5);
+
+  const response = await verifyCode(await requestCode(email));
+
+  assert.equal(response.status, 200);
+});
 
 test('a newer request invalidates the earlier code', async () => {
   const { email, code } = await requestCode();
@@ -103,6 +116,23 @@ test('a rejected password does not consume the code', async () => {
   assert.equal(response.status, 200);
 });
 
+test('a code without a password keeps the other sessions', async () => {
+  const account = await createAccount(backend);
+
+  await verifyCode(await requestCode(account.email)).expect(200);
+
+  assert.equal((await account.api.get('/me')).status, 200);
+});
+
+test('a code without a password keeps the stored password', async () => {
+  const { email } = await createAccount(backend, { password: 'amber shears 42' });
+
+  await verifyCode(await requestCode(email)).expect(200);
+
+  const response = await backend.api.post('/auth/password').send({ email, password: 'amber shears 42' });
+  assert.equal(response.status, 200);
+});
+
 test('setting a password revokes the other sessions', async () => {
   const account = await createAccount(backend);
   const credentials = await requestCode(account.email);
@@ -133,4 +163,18 @@ test('POST /auth/code/request returns 503 when SMTP is unavailable', async (cont
   const response = await backend.api.post('/auth/code/request').send({ email: generateEmail() });
 
   assert.equal(response.status, 503);
+});
+
+test('requests during an SMTP outage do not count toward the limit of 5 codes', async (context) => {
+  const email = generateEmail();
+  backend.inbox.setAvailable(false);
+  context.after(() => backend.inbox.setAvailable(true));
+  await Promise.all(
+    Array.from({ length: 5 }, () => backend.api.post('/auth/code/request').send({ email }).expect(503)),
+  );
+  backend.inbox.setAvailable(true);
+
+  const response = await backend.api.post('/auth/code/request').send({ email });
+
+  assert.equal(response.status, 204);
 });
