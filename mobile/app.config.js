@@ -1,3 +1,4 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
 const { expo } = require('./app.json');
 const privacyManifests = require('./privacyManifest.json');
 const { ios: permissionTexts } = require('./src/i18n/en/native.json');
@@ -11,12 +12,22 @@ function assertReleaseApiUrl({ NODE_ENV, EXPO_PUBLIC_API_URL = '' }) {
   }
 }
 
+/** expo-notifications adds the push entitlement, which local notifications do not need. */
+function removePushEntitlement(config) {
+  return withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+}
+
 function listPlugins() {
   const cameraOptions = {
     cameraPermission: permissionTexts.NSCameraUsageDescription,
     microphonePermission: false,
   };
   return [
+    // Plugins edit a file in reverse order, so this one runs last.
+    removePushEntitlement,
     ['expo-router', { sitemap: false }],
     'expo-background-task',
     '@react-native-community/datetimepicker',

@@ -103,3 +103,7 @@ test('the iOS privacy manifest declares no tracking', () => {
     /<key>NSPrivacyTracking<\/key>\s*<false\/>/,
   );
 });
+
+test('the iOS app has no push entitlement', () => {
+  assert.doesNotMatch(readProjectFile('ios/Chairwell/Chairwell.entitlements'), /aps-environment/);
+});
