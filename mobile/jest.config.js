@@ -40,4 +40,6 @@ module.exports = {
   projects: ['ios', 'android'].map(buildProject),
   maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   testTimeout: 120_000,
+  // Without a limit, a worker's heap grows past 2 GB.
+  workerIdleMemoryLimit: '1GB',
 };
