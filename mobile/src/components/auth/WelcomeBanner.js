@@ -1,25 +1,36 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import logoImage from '../../../assets/logo.png';
 import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../theme';
-import { Column } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { LanguagePicker } from './LanguagePicker';
+
+// On a shorter screen the logo is beside the wordmark, so that Create account is visible without scrolling.
+const MIN_REGULAR_HEIGHT = 760;
 
 export function WelcomeBanner() {
   const { t } = useTranslation('auth');
   const { colors } = useTheme();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const LogoLayout = isCompact ? Row : Column;
   return (
     <View>
       <Column gap="xs" style={[styles.brand, { backgroundColor: colors.navy }]}>
         <LanguagePicker />
-        <Image source={logoImage} accessibilityLabel="" style={styles.logo} />
-        <Text variant="wordmark" color="onNavy" role="heading">
-          {t('common:appName')}
-        </Text>
+        <LogoLayout gap="sm" style={styles.centered}>
+          <Image
+            source={logoImage}
+            accessibilityLabel=""
+            style={isCompact ? styles.compactLogo : styles.logo}
+          />
+          <Text variant="wordmark" color="onNavy" role="heading" allowFontScaling={false}>
+            {t('common:appName')}
+          </Text>
+        </LogoLayout>
         <Text color="onNavyVariant" align="center">
           {t('welcome.tagline')}
         </Text>
@@ -34,5 +45,7 @@ export function WelcomeBanner() {
 
 const styles = StyleSheet.create({
   brand: { alignItems: 'center', paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  logo: { width: 72, height: 72, marginBottom: spacing.xs },
+  centered: { alignItems: 'center' },
+  logo: { width: 72, height: 72 },
+  compactLogo: { width: 40, height: 40 },
 });

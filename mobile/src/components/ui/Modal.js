@@ -1,5 +1,5 @@
 import { use, useEffect, useEffectEvent, useId, useLayoutEffect } from 'react';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { ModalHostContext } from '../../context/ModalHostContext';
 import { useServices } from '../../context/ServicesContext';
 
@@ -26,6 +26,10 @@ export function Modal({ label, onClose, children }) {
   }, [id, label, onClose, children, setModal]);
 
   useEffect(() => system.addBackListener(() => handleBackPress()), [system]);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
 
   return null;
 }

@@ -18,34 +18,36 @@ export function Sheet({ title, onClose, actions, isFullHeight, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { dragGesture, motionStyle } = useSheetMotion(onClose);
+  const heightStyle = isFullHeight ? styles.fill : styles.shrinkable;
   return (
     <Overlay label={title} onClose={onClose} style={styles.overlay}>
-      <Animated.View
-        exiting={SlideOutDown.duration(durations.short)}
-        style={[
-          styles.panel,
-          isFullHeight && styles.fill,
-          { backgroundColor: colors.surface, paddingBottom: insets.bottom },
-          motionStyle,
-        ]}
-      >
-        <GestureDetector gesture={dragGesture}>
-          <View collapsable={false}>
-            <View style={[styles.handle, { backgroundColor: colors.outline }]} />
-            <Row style={styles.header}>
-              <Text variant="heading" role="heading" style={styles.fill}>
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('actions.close')} onPress={() => onClose()} />
-            </Row>
-          </View>
-        </GestureDetector>
-        <SheetContent>{children}</SheetContent>
-        {actions && (
-          <Column gap="sm" style={[styles.actions, { borderColor: colors.divider }]}>
-            {actions}
-          </Column>
-        )}
+      <Animated.View exiting={SlideOutDown.duration(durations.short)} style={heightStyle}>
+        <Animated.View
+          style={[
+            styles.panel,
+            heightStyle,
+            { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+            motionStyle,
+          ]}
+        >
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false}>
+              <View style={[styles.handle, { backgroundColor: colors.outline }]} />
+              <Row style={styles.header}>
+                <Text variant="heading" role="heading" style={styles.fill}>
+                  {title}
+                </Text>
+                <IconButton icon="close" label={t('actions.close')} onPress={() => onClose()} />
+              </Row>
+            </View>
+          </GestureDetector>
+          <SheetContent>{children}</SheetContent>
+          {actions && (
+            <Column gap="sm" style={[styles.actions, { borderColor: colors.divider }]}>
+              {actions}
+            </Column>
+          )}
+        </Animated.View>
       </Animated.View>
     </Overlay>
   );
@@ -53,7 +55,8 @@ export function Sheet({ title, onClose, actions, isFullHeight, children }) {
 
 const styles = StyleSheet.create({
   overlay: { justifyContent: 'flex-end' },
-  panel: { flexShrink: 1, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
+  shrinkable: { flexShrink: 1 },
+  panel: { borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
   fill: { flex: 1 },
   handle: {
     width: 36,
