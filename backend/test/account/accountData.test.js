@@ -5,6 +5,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { ERASURE_JOB_NAME } from '../../src/services/accountErasureService.js';
 import { createAccountWithHistory } from '../factories/accountHistoryFactory.js';
 import { createApplicationContext } from '../factories/applicationFactory.js';
+import { createBlock, createInquiry, sendMessage } from '../factories/chatFactory.js';
 import { getBody } from '../support/getBody.js';
 import { setUpBackend } from '../support/setUpBackend.js';
 
@@ -82,6 +83,28 @@ describe('GET /me/export', () => {
 
     assert.doesNotMatch(JSON.stringify(accountData), /Arrived late/);
   });
+
+  test('has the sent messages, and not the received ones', async () => {
+    const { professional, owner, conversation } = await createInquiry(backend);
+    await sendMessage(professional, conversation, 'Is it free?');
+    await sendMessage(owner, conversation, 'From Monday');
+
+    const { accountData } = await downloadArchive(professional);
+
+    assert.deepEqual(
+      accountData.messages.map(({ body }) => body),
+      ['Is it free?'],
+    );
+  });
+
+  test('does not reveal a block to the blocked user', async () => {
+    const { professional, owner } = await createApplicationContext(backend);
+    await createBlock(owner, professional);
+
+    const { accountData } = await downloadArchive(professional);
+
+    assert.deepEqual(accountData.blocks, []);
+  });
 });
 
 describe('erasing an account that used every feature', () => {
@@ -99,6 +122,16 @@ describe('erasing an account that used every feature', () => {
   ]) {
     test(`leaves its ${description} in no table`, async () => {
       assert.deepEqual(await listTablesContaining(text), []);
+    });
+  }
+
+  for (const tableName of ['businesses', 'listings']) {
+    test(`leaves no coordinates in ${tableName}`, async () => {
+      const { rows } = await backend.pool.query(`SELECT lat, lng FROM ${tableName} WHERE owner_id = $1`, [
+        account.id,
+      ]);
+
+      assert.deepEqual(rows, [{ lat: 0, lng: 0 }]);
     });
   }
 

@@ -105,6 +105,13 @@ test('of two concurrent identical actions, one returns 409', async () => {
   assert.deepEqual(responses.map(({ status }) => status).toSorted(), [200, 409]);
 });
 
+test('dismissing a resolved report returns 409', async () => {
+  const { report } = await createListingReportContext(backend);
+  await sendAction(report, 'remove_listing');
+
+  assert.equal((await sendAction(report, 'dismiss')).status, 409);
+});
+
 test('an action for another target type returns 409', async () => {
   const { report } = await createListingReportContext(backend);
 

@@ -98,6 +98,15 @@ describe('GET /moderation/reports', () => {
     return [...firstPage.items, ...secondPage.items].map(({ id }) => id);
   }
 
+  test('omits a report about the moderator', async () => {
+    const { owner, listing } = await createJobContext(backend);
+    await createApplication(moderator, listing);
+
+    await createReport(owner, { targetType: 'user', targetId: moderator.id });
+
+    assert.deepEqual((await getBody(moderator.api.get('/moderation/reports'))).items, []);
+  });
+
   test('pages open reports from the oldest', async () => {
     const { report: firstReport } = await createListingReportContext(backend);
     const { report: secondReport } = await createListingReportContext(backend);

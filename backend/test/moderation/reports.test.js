@@ -54,6 +54,15 @@ describe('POST /reports', () => {
     assert.equal((await sendReport(owner, 'listing', listing)).status, 403);
   });
 
+  test('returns 429 after 50 reports in a day', async () => {
+    const { professional, listing } = await createJobContext(backend);
+    await Promise.all(
+      Array.from({ length: 50 }, () => getBody(sendReport(professional, 'listing', listing))),
+    );
+
+    assert.equal((await sendReport(professional, 'listing', listing)).status, 429);
+  });
+
   test('returns 404 for a draft', async () => {
     const { professional, listing } = await createJobContext(backend, { status: 'draft' });
 
