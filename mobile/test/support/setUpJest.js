@@ -19,6 +19,8 @@ if (/[\\/]test[\\/]screens[\\/]/.test(expect.getState().testPath)) {
   require('expo-router/testing-library');
   jest.dontMock('react-native-reanimated');
   require('react-native-reanimated').setUpTests();
+  // The mocked ScrollView has no native tag, without which Reanimated's useScrollOffset warns.
+  require('react-native').ScrollView.prototype.getScrollableNode = () => 1;
 }
 
 // With an empty cache, Babel transforms a route's modules while a query waits for its screen.
