@@ -155,3 +155,9 @@ test("a /messages link opens a professional's Messages tab", async () => {
 
   expect(await findHeading('Messages')).toBeOnTheScreen();
 });
+
+test('a link to the posting editor opens Home for a professional', async () => {
+  await renderApp({ account: await factories.createProfessional(backend), path: '/listings/new' });
+
+  expect(await findHeading('Find your next job')).toBeOnTheScreen();
+});
