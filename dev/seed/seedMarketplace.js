@@ -27,7 +27,7 @@ async function seedModerator(backend) {
 }
 
 async function seedSavedItems(professional, listings) {
-  for (const listing of listings.slice(0, 3)) {
+  for (const listing of listings.slice(0, 4)) {
     await createSavedListing(professional, listing);
   }
   await createSavedSearch(professional, {

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { TILE_VERSION } from '@chairwell/common/mapTiles.js';
 import concurrently from 'concurrently';
 import { SEEDED_CITIES, TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins.js';
 import { startDevBackend } from './devBackend.js';
@@ -16,6 +17,12 @@ function buildMetroCommand({ name, workspace, options, apiHost }) {
       EXPO_PUBLIC_API_URL: `http://${apiHost}:${PORTS.api}`,
     },
   };
+}
+
+/** The first tile takes several seconds, which would otherwise delay the first view of the map. */
+async function preloadMapData() {
+  console.log('Loading the map data...');
+  await fetch(`http://127.0.0.1:${PORTS.api}/tiles/${TILE_VERSION}/light/0/0/0.png`, { method: 'HEAD' });
 }
 
 function printSummary(lanAddress) {
@@ -59,6 +66,7 @@ async function runBundlers(lanAddress) {
 
 try {
   const backend = await startDevBackend();
+  await preloadMapData();
   const lanAddress = getLanAddress();
   printSummary(lanAddress);
   await runBundlers(lanAddress).finally(backend.stop);
