@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useBusinessSave } from '../../hooks/useBusinesses';
 import { useToast } from '../../hooks/useToast';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { buildBusinessFormValues, buildBusinessInput } from '../../utils/businessFormValues';
 import { DiscardGuard } from '../form/DiscardGuard';
 import { FormEnumChips } from '../form/FormEnumChips';
 import { FormTextField } from '../form/FormTextField';
@@ -15,28 +16,6 @@ import { Card } from '../ui/Card';
 import { OnlineButton } from '../ui/OnlineButton';
 import { ScrollContent } from '../ui/ScrollContent';
 
-// The form's `addressLabel` holds the whole location, so that the schema's error for it appears at that field.
-const EMPTY_FORM_VALUES = { name: '', type: null, addressLabel: null, description: '', photoMediaIds: [] };
-
-function buildFormValues(business) {
-  const {
-    name,
-    type,
-    addressLabel: label,
-    lat,
-    lng,
-    countryCode,
-    timeZone,
-    description,
-    photoMediaIds,
-  } = business;
-  return { name, type, addressLabel: { label, lat, lng, countryCode, timeZone }, description, photoMediaIds };
-}
-
-function buildBusinessInput({ addressLabel: location, ...values }) {
-  return { ...location, ...values, addressLabel: location?.label };
-}
-
 /** Edits `business`, or creates one if it is undefined. `header` and `footer` scroll with the fields. */
 export function BusinessForm({ business, header, footer, onSaved }) {
   const { t } = useTranslation('business');
@@ -44,7 +23,7 @@ export function BusinessForm({ business, header, footer, onSaved }) {
   const businessSave = useBusinessSave(business?.id);
   const { control, submitForm, isSubmitting } = useValidatedForm({
     schema: businessSchema,
-    defaultValues: business ? buildFormValues(business) : EMPTY_FORM_VALUES,
+    defaultValues: buildBusinessFormValues(business),
     buildInput: buildBusinessInput,
     onSubmit: async (values) => {
       await businessSave.mutateAsync(values);
