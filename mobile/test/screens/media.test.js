@@ -126,6 +126,16 @@ describe('camera', () => {
     expect(await findButton('Photo 1 of 1')).toBeOnTheScreen();
   });
 
+  test("the picture follows the phone's physical orientation", async () => {
+    await openCamera();
+
+    await findButton('Take picture');
+
+    expect(
+      screen.UNSAFE_getByProps({ facing: 'back' }).props.responsiveOrientationWhenOrientationLocked,
+    ).toBe(true);
+  });
+
   test('a denied permission offers the system settings', async () => {
     const { adapters } = await openCamera({ isGranted: false });
 

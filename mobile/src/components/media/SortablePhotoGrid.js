@@ -1,6 +1,8 @@
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Sortable from 'react-native-sortables';
+import { ScrollContext } from '../../context/ScrollContext';
 import { radius, spacing } from '../../theme';
 import { listPhotoMoves } from '../../utils/photoMoves';
 import { Text } from '../ui/Text';
@@ -37,6 +39,7 @@ function SortablePhoto({ photos, photo, index, onReorder, onPress }) {
 /** Calls `onReorder(photos)` after a drag or a screen reader's move action, and `onPress(id)` for a tap. */
 export function SortablePhotoGrid({ photos, onReorder, onPress }) {
   const { t } = useTranslation('media');
+  const { scrollViewRef } = use(ScrollContext);
   if (photos.length === 0) {
     return null;
   }
@@ -47,6 +50,7 @@ export function SortablePhotoGrid({ photos, onReorder, onPress }) {
         columns={3}
         rowGap={spacing.xs}
         columnGap={spacing.xs}
+        scrollableRef={scrollViewRef}
         hapticsEnabled
         onDragEnd={({ data, fromIndex, toIndex }) => fromIndex !== toIndex && onReorder(data)}
         renderItem={({ item, index }) => (
