@@ -29,7 +29,6 @@ function hashMigrations() {
 // The template is renamed last, so that an interrupted build is never used.
 async function buildTemplate(adminClient, templateName, populateDatabase) {
   const partialName = `${templateName}_partial`;
-  await adminClient.query(`DROP DATABASE IF EXISTS ${partialName}`);
   await adminClient.query(`CREATE DATABASE ${partialName} TEMPLATE template0 ENCODING 'UTF8'`);
   await runWithPool(getDatabaseUrl(partialName), async (pool) => {
     await applyMigrations(pool);
@@ -38,14 +37,25 @@ async function buildTemplate(adminClient, templateName, populateDatabase) {
   await adminClient.query(`ALTER DATABASE ${partialName} RENAME TO ${templateName}`);
 }
 
+async function dropDatabasesByPrefix(adminClient, namePrefix) {
+  const { rows } = await adminClient.query('SELECT datname FROM pg_database WHERE starts_with(datname, $1)', [
+    namePrefix,
+  ]);
+  for (const { datname } of rows) {
+    await adminClient.query(`DROP DATABASE ${datname}`);
+  }
+}
+
 async function ensureTemplate(adminPool, { name, populateDatabase }) {
-  const templateName = `chairwell_template_${name}_${hashMigrations()}`;
+  const namePrefix = `chairwell_template_${name}_`;
+  const templateName = namePrefix + hashMigrations();
   const client = await adminPool.connect();
   try {
     // Test files run in parallel processes; the first builds the template while the others wait.
     await client.query('SELECT pg_advisory_lock(hashtext($1))', [templateName]);
     const { rowCount } = await client.query('SELECT FROM pg_database WHERE datname = $1', [templateName]);
     if (rowCount === 0) {
+      await dropDatabasesByPrefix(client, namePrefix);
       await buildTemplate(client, templateName, populateDatabase);
     }
     return templateName;
@@ -57,7 +67,7 @@ async function ensureTemplate(adminPool, { name, populateDatabase }) {
 
 /**
  * Clones a migrated template and returns `{ name, url, drop }`. `template` is `{ name, populateDatabase? }`,
- * and is built once for each version of the migrations.
+ * and is rebuilt whenever the migrations change.
  */
 export async function createTestDatabase(template = { name: 'empty' }) {
   const name = `chairwell_test_${randomUUID().replaceAll('-', '')}`;
