@@ -1,6 +1,6 @@
 import { once } from 'node:events';
-import http from 'node:http';
 import { buildExpressApp } from './app.js';
+import { createHttpServer } from './config/httpServer.js';
 import { createLogger } from './config/logger.js';
 import { createMailer } from './config/mailer.js';
 import { createMediaStorage } from './config/mediaStorage.js';
@@ -11,8 +11,6 @@ import { createSocketServer, registerSocketHandlers } from './realtime/socketSer
 
 const DRAIN_TIMEOUT_MS = 15_000;
 const QUERY_TIMEOUT_MS = 30_000;
-// Longer than the 60 seconds for which proxies reuse an idle connection, so that none is reused as it closes.
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 /** Starts the HTTP server, the socket server and the job runner. Returns `{ port, dependencies, stop }`. */
 export async function startBackend(config) {
@@ -30,10 +28,7 @@ export async function startBackend(config) {
 
   const jobRunner = config.jobConcurrency > 0 ? await startJobRunner(dependencies) : null;
 
-  const httpServer = http.createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    buildExpressApp(dependencies),
-  );
+  const httpServer = createHttpServer(buildExpressApp(dependencies));
   registerSocketHandlers(dependencies, socketServer);
   socketServer.attach(httpServer);
   await once(httpServer.listen(config.port, config.host), 'listening');
