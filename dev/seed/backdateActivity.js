@@ -18,5 +18,15 @@ export function backdateActivity(pool) {
         min(created_at) FILTER (WHERE to_status NOT IN ('submitted', 'viewed', 'withdrawn'))
       FROM status_events WHERE application_id = applications.id
     );
+
+    UPDATE notifications SET created_at = status_events.created_at
+    FROM status_events
+    WHERE status_events.application_id = notifications.application_id
+      AND to_status = CASE type WHEN 'application_submitted' THEN 'submitted' ELSE details ->> 'status' END;
+
+    UPDATE notifications SET read_at = now() WHERE created_at < now() - interval '1 day';
+
+    UPDATE messages SET sent_at = sent_at - interval '23 minutes' * (last_sequence_number - sequence_number)
+    FROM conversations WHERE conversations.id = conversation_id;
   `);
 }

@@ -3,4 +3,4 @@ export { durations } from './durations';
 export { radius } from './radius';
 export { shadows } from './shadows';
 export { MIN_TOUCH_SIZE, spacing } from './spacing';
-export { fontAssets, MAX_FONT_SCALE, typography } from './typography';
+export { fontAssets, MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, typography } from './typography';

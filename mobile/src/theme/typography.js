@@ -5,6 +5,9 @@ export const fontAssets = { Montserrat_600SemiBold };
 // Text follows the system's size up to WCAG's 200%. iOS goes to 357%, where one word is wider than the screen.
 export const MAX_FONT_SCALE = 2;
 
+// For text whose width cannot grow, such as a badge or a table column, where a larger size would split words.
+export const MAX_COMPACT_FONT_SCALE = 1.3;
+
 export const typography = {
   wordmark: { fontSize: 30, lineHeight: 38, fontFamily: 'Montserrat_600SemiBold' },
   display: { fontSize: 24, lineHeight: 32, fontFamily: 'Montserrat_600SemiBold' },

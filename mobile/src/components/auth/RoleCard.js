@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { radius, spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, radius, spacing } from '../../theme';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
@@ -16,7 +16,9 @@ export function RoleCard({ role, disabled, onPress }) {
       <Row gap="lg">
         <IconTile icon={ROLE_ICONS[role]} tone="accent" size={64} />
         <Column isFlexible>
-          <Text variant="title">{t(`common:roles.${role}`)}</Text>
+          <Text variant="title" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            {t(`common:roles.${role}`)}
+          </Text>
           <Text variant="label" color="accent">
             {t(`roleChoice.${role}.goal`)}
           </Text>

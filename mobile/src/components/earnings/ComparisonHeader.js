@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
 import { LISTING_KIND_ICONS } from '../../utils/listingKindIcons';
 import { MediaImage } from '../media/MediaImage';
 import { Row } from '../ui/Layout';
@@ -22,10 +22,15 @@ export function ComparisonHeader({ listings }) {
             fallbackIcon={LISTING_KIND_ICONS[listing.kind]}
             style={styles.photo}
           />
-          <Text variant="label" numberOfLines={3}>
+          <Text variant="label" numberOfLines={3} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {listing.title}
           </Text>
-          <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {listing.business.name}
           </Text>
         </Touchable>

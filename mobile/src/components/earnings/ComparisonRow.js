@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme';
 import { Divider } from '../ui/Divider';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -17,11 +18,15 @@ export function ComparisonRow({ label, columns, getCell, variant = 'body' }) {
     const cellLabel = [column.listing.title, label, text, caption].filter(Boolean).join(', ');
     return (
       <Column key={column.listing.id} isFlexible accessible role="group" aria-label={cellLabel}>
-        <Text variant={variant} color={color}>
+        <Text variant={variant} color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {allowLineBreaks(text)}
         </Text>
         {Boolean(caption) && (
-          <Text variant="caption" color={color ?? 'onSurfaceVariant'}>
+          <Text
+            variant="caption"
+            color={color ?? 'onSurfaceVariant'}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {caption}
           </Text>
         )}

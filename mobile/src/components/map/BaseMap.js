@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
-import { radius, spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, radius, spacing } from '../../theme';
 import { Text } from '../ui/Text';
 
 /** The platform's TileMap with the tiles of the current theme and the data credits. `children` overlay it. */
@@ -26,7 +26,7 @@ export function BaseMap({ markers = [], isInteractive = true, style, children, .
       <Text
         variant="caption"
         color="onSurfaceVariant"
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={[styles.credits, { backgroundColor: colors.surface }]}
       >
         {t('credits')}

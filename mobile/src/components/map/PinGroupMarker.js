@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { usePayText } from '../../hooks/usePayText';
-import { MIN_TOUCH_SIZE, radius, shadows, spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, radius, shadows, spacing } from '../../theme';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
-const MAX_FONT_SCALE = 1.3;
 const VARIANT_COLORS = {
   pin: { fill: 'surface', border: 'primary', color: 'onSurface' },
   cluster: { fill: 'primary', border: 'surface', color: 'onPrimary' },
@@ -44,12 +43,12 @@ export function PinGroupMarker({ group: { pins, expandedRegion }, isSelected }) 
           { backgroundColor: colors[fill], borderColor: colors[border] },
         ]}
       >
-        <Text variant="label" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="label" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {variant === 'cluster' ? pins.length : formatShortPay(pin)}
         </Text>
         {variant === 'pin' && pins.length > 1 && (
           <View style={[styles.otherCount, { backgroundColor: colors.primary }]}>
-            <Text variant="label" color="onPrimary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text variant="label" color="onPrimary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {`+${pins.length - 1}`}
             </Text>
           </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useUnreadMessageCount } from '../../hooks/useConversations';
 import { useDashboardCounts } from '../../hooks/usePostings';
-import { spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Layout';
@@ -18,7 +18,7 @@ function StatTile({ icon, tone, label, count = UNKNOWN_COUNT_TEXT, onPress }) {
         <IconTile icon={icon} tone={tone} size={32} />
         <Text variant="title">{count}</Text>
       </Row>
-      <Text variant="caption" color="onSurfaceVariant">
+      <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {label}
       </Text>
     </Card>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { radius, spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, radius, spacing } from '../../theme';
 import { Text } from './Text';
 
 const MAX_DISPLAYED_COUNT = 99;
@@ -13,7 +13,7 @@ export function CountBadge({ count, style }) {
   }
   return (
     <View style={[styles.badge, { backgroundColor: colors.accent }, style]}>
-      <Text variant="tab" color="background" maxFontSizeMultiplier={1.3}>
+      <Text variant="tab" color="background" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
     </View>

@@ -12,7 +12,7 @@ export function EmptyState({ icon, title, message, actionLabel, onAction, childr
       <Text variant="heading" role="heading" align="center">
         {title}
       </Text>
-      <Text color="onSurfaceVariant" align="center">
+      <Text color="onSurfaceVariant" align="center" style={styles.message}>
         {message}
       </Text>
       {actionLabel && <Button label={actionLabel} onPress={onAction} />}
@@ -23,4 +23,5 @@ export function EmptyState({ icon, title, message, actionLabel, onAction, childr
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
+  message: { marginBottom: spacing.sm },
 });

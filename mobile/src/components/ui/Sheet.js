@@ -34,7 +34,7 @@ export function Sheet({ title, onClose, actions, isFullHeight, children }) {
             <View collapsable={false}>
               <View style={[styles.handle, { backgroundColor: colors.outline }]} />
               <Row style={styles.header}>
-                <Text variant="heading" role="heading" style={styles.fill}>
+                <Text variant="heading" role="heading" style={styles.title}>
                   {title}
                 </Text>
                 <IconButton icon="close" label={t('actions.close')} onPress={() => onClose()} />
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     opacity: 0.5,
   },
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  title: { flex: 1, paddingVertical: spacing.sm },
   actions: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
