@@ -1,4 +1,5 @@
 import { useServices } from '../context/ServicesContext';
+import { invalidateCache } from '../services/queryCache';
 import { useApiMutation, usePagedQuery } from './useApi';
 
 export function useBlocks() {
@@ -10,7 +11,7 @@ function useBlockMutation(sendRequest) {
   const { queryClient } = useServices();
   return useApiMutation(async (api, blockedId) => {
     await sendRequest(api, blockedId);
-    queryClient.invalidateQueries();
+    invalidateCache(queryClient);
   });
 }
 

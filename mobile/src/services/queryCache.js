@@ -52,7 +52,16 @@ export function createQueryCache(sessionService) {
   return { queryClient, startPersistence };
 }
 
+/** Refetches every query that `predicate` selects. */
+export async function invalidateCache(queryClient, predicate = () => true) {
+  // invalidateQueries restarts a refetch in flight but not a first load, whose response can predate the change.
+  await queryClient.cancelQueries({
+    predicate: (query) => predicate(query) && query.state.data === undefined,
+  });
+  await queryClient.invalidateQueries({ predicate });
+}
+
 /** Refetches every query whose key starts with one of `resources`. */
 export function invalidateResources(queryClient, resources) {
-  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => resources.includes(queryKey[0]) });
+  return invalidateCache(queryClient, ({ queryKey }) => resources.includes(queryKey[0]));
 }
