@@ -31,7 +31,7 @@ function ApplySheetButton({ listing }) {
     const { data, error } = resumeQuery.data ? resumeQuery : await resumeQuery.refetch();
     if (data) {
       setIsSheetOpen(true);
-    } else {
+    } else if (error) {
       showError(error);
     }
   }
