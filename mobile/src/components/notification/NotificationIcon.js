@@ -1,3 +1,4 @@
+import { STATUS_APPEARANCE } from '../application/statusAppearance';
 import { IconTile } from '../ui/IconTile';
 
 const ICONS_BY_TYPE = {
@@ -12,18 +13,8 @@ const ICONS_BY_TYPE = {
   saved_search_match: { icon: 'search-outline', tone: 'accent' },
 };
 
-const ICONS_BY_STATUS = {
-  viewed: { icon: 'eye-outline', tone: 'info' },
-  shortlisted: { icon: 'star-outline', tone: 'warning' },
-  interview: { icon: 'calendar-outline', tone: 'warning' },
-  offered: { icon: 'mail-open-outline', tone: 'success' },
-  hired: { icon: 'ribbon-outline', tone: 'success' },
-  rejected: { icon: 'document-text-outline', tone: 'neutral' },
-  withdrawn: { icon: 'arrow-undo-outline', tone: 'neutral' },
-};
-
 export function NotificationIcon({ notification: { type, details } }) {
   const iconProps =
-    type === 'application_status_changed' ? ICONS_BY_STATUS[details.status] : ICONS_BY_TYPE[type];
+    type === 'application_status_changed' ? STATUS_APPEARANCE[details.status] : ICONS_BY_TYPE[type];
   return <IconTile {...iconProps} size={40} />;
 }
