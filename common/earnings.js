@@ -82,7 +82,8 @@ export function listStatedRates(listing) {
 
 /** Returns whether `listing` states only its highest pay or its lowest rent, so that its estimate is a maximum. */
 export function isEstimateUpperBound({ kind, payType, payMin, payMax }) {
-  return kind === 'job' && (payType === 'rent' ? payMax : payMin) === null;
+  const worstCaseAmount = payType === 'rent' ? payMax : payMin;
+  return kind === 'job' && worstCaseAmount === null;
 }
 
 /**
