@@ -47,7 +47,7 @@ for (const [fromStatus, keepApplications, expectedStatus] of [
   });
 }
 
-test('expiry tells a waiting applicant that the listing ended, and keeps the status', async () => {
+test('expiry tells a waiting applicant that the listing ended', async () => {
   const { professional, listing, application } = await createApplicationContext(backend, 'viewed');
   await setHoursUntilExpiry(backend, listing, -1);
 
@@ -58,6 +58,14 @@ test('expiry tells a waiting applicant that the listing ended, and keeps the sta
     notifications.map(({ applicationId }) => applicationId),
     [application.id],
   );
+});
+
+test('expiry keeps the status of an active application', async () => {
+  const { professional, listing, application } = await createApplicationContext(backend, 'viewed');
+  await setHoursUntilExpiry(backend, listing, -1);
+
+  await backend.runJob('expire_listings');
+
   assert.equal((await fetchApplication(professional, application)).status, 'viewed');
 });
 
