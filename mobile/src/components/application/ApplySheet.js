@@ -1,5 +1,6 @@
 import { MAX_APPLICATION_NOTE_LENGTH } from '@chairwell/common/limits.js';
 import { getApplicationSchema } from '@chairwell/common/schemas/applicationSchemas.js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { useApplicationSubmission } from '../../hooks/useApplications';
@@ -19,6 +20,7 @@ export function ApplySheet({ listing, onClose }) {
   const { showSuccess } = useToast();
   const { data: profile } = useOwnProfile();
   const submission = useApplicationSubmission(listing.id);
+  const [isResumeAttached, setIsResumeAttached] = useState(true);
   const form = useValidatedForm({
     schema: getApplicationSchema(listing),
     defaultValues: { resumeMediaId: null, note: '' },
@@ -43,7 +45,14 @@ export function ApplySheet({ listing, onClose }) {
         {t('apply.privacy')}
       </Text>
       <FormField control={form.control} name="resumeMediaId">
-        {(inputProps) => <ResumeAttachment isRequired={listing.resumeRequired} {...inputProps} />}
+        {(inputProps) => (
+          <ResumeAttachment
+            isRequired={listing.resumeRequired}
+            isAttached={isResumeAttached}
+            onAttachedChange={setIsResumeAttached}
+            {...inputProps}
+          />
+        )}
       </FormField>
       <FormTextField
         control={form.control}

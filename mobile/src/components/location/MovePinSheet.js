@@ -59,7 +59,7 @@ export function MovePinSheet({ location, onMove, onClose }) {
       <Text color="onSurfaceVariant">{t('movePin.instructions')}</Text>
       <BaseMap
         ref={mapRef}
-        initialRegion={buildRegion(location, VISIBLE_RADIUS_KM)}
+        initialRegion={buildRegion(point, VISIBLE_RADIUS_KM)}
         onRegionChange={({ lat, lng }) => setPoint({ lat, lng: wrapLongitude(lng) })}
         style={[styles.map, { height: height * MAP_HEIGHT_RATIO }]}
       >

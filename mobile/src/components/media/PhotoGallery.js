@@ -38,7 +38,7 @@ export function PhotoGallery({ photos, initialIndex = 0, title, onClose }) {
         <Gallery
           ref={galleryRef}
           data={photos}
-          initialIndex={initialIndex}
+          initialIndex={index}
           gap={spacing.lg}
           windowSize={3}
           keyExtractor={(photo) => photo.id}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnMedia } from '../../hooks/useMedia';
 import { isUpload } from '../../hooks/useUpload';
@@ -9,10 +9,9 @@ import { InlineQueryFallback } from './InlineQueryFallback';
 import { ResumeUpload } from './ResumeUpload';
 
 /** `value` is the current resume's id, null if none is attached, or an unfinished upload (see `mediaIdSchema`). */
-export function ResumeAttachment({ value, onChange, isRequired }) {
+export function ResumeAttachment({ value, onChange, isRequired, isAttached, onAttachedChange }) {
   const { t } = useTranslation('media');
   const query = useOwnMedia('resume');
-  const [isAttached, setIsAttached] = useState(true);
   const resume = query.data?.[0];
   const upload = isUpload(value) ? value : null;
   const attachedId = resume && isAttached ? resume.id : null;
@@ -24,7 +23,7 @@ export function ResumeAttachment({ value, onChange, isRequired }) {
   }, [upload, value, attachedId, onChange]);
 
   function handleUploaded(mediaId) {
-    setIsAttached(true);
+    onAttachedChange(true);
     onChange(mediaId);
   }
 
@@ -33,7 +32,7 @@ export function ResumeAttachment({ value, onChange, isRequired }) {
       <InlineQueryFallback query={query} />
       {resume && <DocumentRow document={resume} />}
       {resume && !isRequired && (
-        <SwitchRow label={t('resume.attach')} value={isAttached} onChange={setIsAttached} />
+        <SwitchRow label={t('resume.attach')} value={isAttached} onChange={onAttachedChange} />
       )}
       <ResumeUpload
         upload={upload}

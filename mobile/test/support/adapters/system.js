@@ -8,6 +8,7 @@ export function createSystem() {
       backListeners.add(listener);
       return () => backListeners.delete(listener);
     },
+    hasBackListener: () => backListeners.size > 0,
     pressBackButton: () => [...backListeners].at(-1)(),
   };
 }
