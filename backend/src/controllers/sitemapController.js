@@ -1,4 +1,4 @@
-import { listVisibleJobs } from '../models/shareModel.js';
+import { countVisibleJobs, listVisibleJobs } from '../models/shareModel.js';
 import { NotFoundError } from '../utils/apiError.js';
 import { buildShareUrl } from '../utils/shareUrl.js';
 import { renderView } from '../views/renderView.js';
@@ -13,31 +13,28 @@ function sendXml(response, xml) {
   response.set('Cache-Control', 'public, max-age=3600').type('xml').send(xml);
 }
 
-function renderSitemap(config, jobs) {
+async function renderSitemap({ pool, config }, idPrefix) {
+  const jobs = await listVisibleJobs(pool, { idPrefix, limit: MAX_SITEMAP_URL_COUNT });
   const pages = jobs.map(({ id, publishedAt }) => ({ url: buildShareUrl(config, id), publishedAt }));
   return renderView('sitemap', { pages });
 }
 
 export async function getRootSitemap(request, response) {
   const { pool, config } = request.app.locals;
-  const jobs = await listVisibleJobs(pool, { idPrefix: '', limit: MAX_UNPARTITIONED_URL_COUNT + 1 });
-  if (jobs.length > MAX_UNPARTITIONED_URL_COUNT) {
+  const jobCount = await countVisibleJobs(pool, { limit: MAX_UNPARTITIONED_URL_COUNT + 1 });
+  if (jobCount > MAX_UNPARTITIONED_URL_COUNT) {
     sendXml(response, renderView('sitemapIndex', { publicUrl: config.publicUrl, idPrefixes: ID_PREFIXES }));
   } else {
-    sendXml(response, renderSitemap(config, jobs));
+    sendXml(response, await renderSitemap(request.app.locals, ''));
   }
 }
 
 export async function getSitemapPartition(request, response) {
-  const { pool, config } = request.app.locals;
   const { idPrefix } = request.params;
   if (!ID_PREFIXES.includes(idPrefix)) {
     throw new NotFoundError('sitemap', idPrefix);
   }
-  sendXml(
-    response,
-    renderSitemap(config, await listVisibleJobs(pool, { idPrefix, limit: MAX_SITEMAP_URL_COUNT })),
-  );
+  sendXml(response, await renderSitemap(request.app.locals, idPrefix));
 }
 
 export function getRobotsFile(request, response) {
