@@ -25,6 +25,10 @@ test('validateInput includes the exceeded limit', () => {
   assert.equal(validateInput(schema, { title: 'abcdefghi' }).fields.title.limit, 8);
 });
 
-test('validateInput trims and composes text', () => {
-  assert.deepEqual(validateInput(schema, { title: ' Salo\u0301n 💈 ' }).values, { title: 'Salón 💈' });
+test('validateInput trims text', () => {
+  assert.deepEqual(validateInput(schema, { title: ' Salon 💈 ' }).values, { title: 'Salon 💈' });
+});
+
+test('validateInput composes accents', () => {
+  assert.deepEqual(validateInput(schema, { title: 'Salo\u0301n' }).values, { title: 'Salón' });
 });

@@ -10,6 +10,7 @@ import {
   signUpOwner,
   signUpProfessional,
 } from '@chairwell/backend/test/factories/signUpFactory.js';
+import { assertError } from '@chairwell/backend/test/support/assertError.js';
 import { getBody } from '@chairwell/backend/test/support/getBody.js';
 import { setUpBackend } from '@chairwell/backend/test/support/setUpBackend.js';
 import { startFakeApi } from '../fakeApi/index.js';
@@ -30,11 +31,6 @@ function testContract(title, runTest) {
       });
     }
   });
-}
-
-async function assertError(request, expectedStatus, expectedCode) {
-  const { status, body } = await request;
-  assert.deepEqual([status, body.error?.code], [expectedStatus, expectedCode]);
 }
 
 function assertFields(entity, expectedFields) {
@@ -72,11 +68,11 @@ for (const [password, expectedStatus] of [
 testContract('signing out revokes the session', async ({ owner }) => {
   await owner.api.post('/auth/signout');
 
-  await assertError(owner.api.get('/me'), 401, 'invalid_session');
+  assertError(await owner.api.get('/me'), 401, 'invalid_session');
 });
 
 testContract('a profile is not readable before an application', async ({ professional, owner }) => {
-  await assertError(owner.api.get(`/profiles/${professional.id}`), 404, 'not_found');
+  assertError(await owner.api.get(`/profiles/${professional.id}`), 404, 'not_found');
 });
 
 testContract("an applicant's profile has no coordinates", async ({ professional, owner, job }) => {
@@ -94,7 +90,7 @@ testContract('an owner renames a business', async ({ owner }) => {
 });
 
 testContract('a professional cannot create a listing', async ({ professional, job }) => {
-  await assertError(professional.api.post('/listings').send(job), 403, 'wrong_role');
+  assertError(await professional.api.post('/listings').send(job), 403, 'wrong_role');
 });
 
 testContract('a job has defaults for its optional fields', async ({ professional, job }) => {
@@ -139,7 +135,7 @@ for (const [filters, isExpected] of [
 testContract('a paused job refuses applications', async ({ professional, owner, job }) => {
   await owner.api.put(`/listings/${job.id}/status`).send({ status: 'paused' });
 
-  await assertError(professional.api.post(`/listings/${job.id}/applications`), 409, 'listing_unavailable');
+  assertError(await professional.api.post(`/listings/${job.id}/applications`), 409, 'listing_unavailable');
 });
 
 testContract('applying again returns the existing application', async ({ professional, job }) => {
@@ -167,7 +163,7 @@ testContract('a professional cannot set the status "hired"', async ({ profession
 
   const request = professional.api.put(`/applications/${id}/status`).send({ status: 'hired' });
 
-  await assertError(request, 409, 'invalid_transition');
+  assertError(await request, 409, 'invalid_transition');
 });
 
 testContract('closing a job rejects its active applications', async ({ professional, owner, job }) => {

@@ -63,8 +63,13 @@ describe('GET /me/export', () => {
     const emptySections = Object.entries(accountData).filter(
       ([, section]) => !section || section.length === 0,
     );
-    assert.equal(accountData.profile.displayName, 'Quillfeather');
     assert.deepEqual(emptySections, []);
+  });
+
+  test('contains the profile', async () => {
+    const { accountData } = await downloadArchive(account);
+
+    assert.equal(accountData.profile.displayName, 'Quillfeather');
   });
 
   test('contains no password hash', async () => {

@@ -56,7 +56,7 @@ describe('deletion by emailed code', () => {
     assert.equal(backend.inbox.listMessages(owner.email).at(-1).subject, 'Your Chairwell account is deleted');
   });
 
-  test('keeps the account when DELETE is not typed', async () => {
+  test('is refused when DELETE is not typed', async () => {
     const account = await createAccount(backend);
 
     const { text } = await submitDeletion(account.email, { confirmation: 'yes' });
@@ -65,7 +65,7 @@ describe('deletion by emailed code', () => {
     assert.equal((await account.api.get('/me')).status, 200);
   });
 
-  test('keeps the account when the code was never sent', async () => {
+  test('is refused when the code was never sent', async () => {
     const { api, email } = await createAccount(backend);
 
     const { text } = await submitForm('/delete-account', { email, code: '123456', confirmation: 'DELETE' });

@@ -83,13 +83,17 @@ describe('PUT /me/role', () => {
     return getBody(owner.api.put(`/listings/${listing.id}/status`).send({ status, keepApplications: true }));
   }
 
-  test('switching back restores the earlier setup', async () => {
+  test('a new role needs its own setup', async () => {
     const professional = await createProfessional(backend);
 
-    const asOwner = await getBody(requestRole(professional, 'owner'));
-    const asProfessional = await getBody(requestRole(professional, 'pro'));
+    assert.equal((await getBody(requestRole(professional, 'owner'))).isSetupComplete, false);
+  });
 
-    assert.deepEqual([asOwner.isSetupComplete, asProfessional.isSetupComplete], [false, true]);
+  test('switching back restores the earlier setup', async () => {
+    const professional = await createProfessional(backend);
+    await getBody(requestRole(professional, 'owner'));
+
+    assert.equal((await getBody(requestRole(professional, 'pro'))).isSetupComplete, true);
   });
 
   for (const [status, expectedStatus] of [

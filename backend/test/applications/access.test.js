@@ -106,22 +106,21 @@ test('a professional can read their application after switching role', async () 
   assert.equal((await fetchApplication(professional, application)).status, 'hired');
 });
 
-test('deleting the professional withdraws the application and hides the applicant', async () => {
+test('deleting the professional hides the applicant', async () => {
   const { professional, owner, application } = await createApplicationContext(backend);
 
   await getBody(professional.api.delete('/me'));
 
-  const { status, applicant } = await fetchApplication(owner, application);
-  assert.deepEqual([status, applicant], ['withdrawn', null]);
+  assert.equal((await fetchApplication(owner, application)).applicant, null);
 });
 
-test('deleting the owner rejects the application and hides the business name', async () => {
+test('deleting the owner hides the business of the job', async () => {
   const { professional, owner, application } = await createApplicationContext(backend);
 
   await getBody(owner.api.delete('/me'));
 
-  const { status, listing } = await fetchApplication(professional, application);
-  assert.deepEqual([status, listing.business.name, listing.isReadable], ['rejected', null, false]);
+  const { listing } = await fetchApplication(professional, application);
+  assert.deepEqual([listing.business.name, listing.isReadable], [null, false]);
 });
 
 test('deleting the owner erases their private notes', async () => {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 import { createInterviewContext, getFutureTime } from '../factories/applicationFactory.js';
 import { createBlock } from '../factories/chatFactory.js';
 import { getBody } from '../support/getBody.js';
@@ -39,18 +39,30 @@ test('both participants receive the same event in UTC', async () => {
   }
 });
 
-test('the text has the time zone of the business and the language of the recipient', async () => {
-  const proposedTimes = [`${getFutureTime(5).slice(0, 10)}T21:00:00Z`];
-  const { professional, owner, listing } = await createInterviewContext(backend, { proposedTimes });
-  await backend.pool.query(`UPDATE listings SET time_zone = 'America/Phoenix' WHERE id = $1`, [listing.id]);
+for (const [locale, expectedPattern] of [
+  ['en', /2:00\sPM MST/],
+  ['es', /14:00 GMT-7/],
+]) {
+  test(`the text in the locale ${locale} has the time zone of the business`, async () => {
+    const proposedTimes = [`${getFutureTime(5).slice(0, 10)}T21:00:00Z`];
+    const { professional, listing } = await createInterviewContext(backend, { proposedTimes });
+    await backend.pool.query(`UPDATE listings SET time_zone = 'America/Phoenix' WHERE id = $1`, [listing.id]);
+    await professional.api.patch('/me').send({ locale });
+
+    await runCalendarJob();
+
+    assert.match(listEmails(professional)[0].text, expectedPattern);
+  });
+}
+
+test('each subject is in the language of its recipient', async () => {
+  const { professional, owner } = await createInterviewContext(backend);
   await professional.api.patch('/me').send({ locale: 'es' });
 
   await runCalendarJob();
 
   assert.equal(listEmails(owner)[0].subject, 'Confirmed: Interview with Maya Torres');
-  assert.match(listEmails(owner)[0].text, /2:00\sPM MST/);
   assert.equal(listEmails(professional)[0].subject, 'Confirmada: Entrevista con Juniper Salon');
-  assert.match(listEmails(professional)[0].text, /14:00 GMT-7/);
 });
 
 for (const [recipientName, counterpartName] of [
@@ -67,16 +79,20 @@ for (const [recipientName, counterpartName] of [
   });
 }
 
-test('a location with a line break and markup stays text', async () => {
-  const { professional } = await createInterviewContext(backend, {
-    location: '<b>Suite 4</b>\r\nSTATUS:CANCELLED',
-  });
+test('a line break in the location adds no calendar property', async () => {
+  const { professional } = await createInterviewContext(backend, { location: 'Suite 4\r\nSTATUS:CANCELLED' });
 
   await runCalendarJob();
 
-  const [{ calendar, html }] = listEmails(professional);
-  assert.deepEqual(calendar.match(/^STATUS:.*/gm), ['STATUS:CONFIRMED']);
-  assert.match(html, /&lt;b&gt;Suite 4/);
+  assert.deepEqual(listEmails(professional)[0].calendar.match(/^STATUS:.*/gm), ['STATUS:CONFIRMED']);
+});
+
+test('markup in the location is escaped in the HTML body', async () => {
+  const { professional } = await createInterviewContext(backend, { location: '<b>Suite 4</b>' });
+
+  await runCalendarJob();
+
+  assert.match(listEmails(professional)[0].html, /&lt;b&gt;Suite 4/);
 });
 
 test('closing the job sends both participants a cancellation of the same event', async () => {
@@ -95,7 +111,7 @@ test('closing the job sends both participants a cancellation of the same event',
   }
 });
 
-test('an SMTP outage delays invitations and loses none', async () => {
+test('an SMTP outage loses no invitation', async () => {
   const { professional, owner } = await createInterviewContext(backend);
   backend.inbox.setAvailable(false);
   await assert.rejects(runCalendarJob(), /421/);
@@ -126,13 +142,27 @@ test('under a block, only the participant who withdraws receives the cancellatio
   assert.deepEqual(listPropertyValues(owner, 'METHOD'), ['REQUEST']);
 });
 
-test('deleting the professional sends only the owner a cancellation, without the name', async () => {
-  const { professional, owner } = await createInterviewContext(backend);
-  await runCalendarJob();
-  await getBody(professional.api.delete('/me'));
+describe('the cancellation after the professional deletes their account', () => {
+  async function createDeletionContext() {
+    const context = await createInterviewContext(backend);
+    await runCalendarJob();
+    await getBody(context.professional.api.delete('/me'));
+    return context;
+  }
 
-  await runCalendarJob();
+  test('reaches the owner without the name', async () => {
+    const { owner } = await createDeletionContext();
 
-  assert.equal(listEmails(owner).at(-1).subject, 'Canceled: Interview');
-  assert.deepEqual(listPropertyValues(professional, 'METHOD'), ['REQUEST']);
+    await runCalendarJob();
+
+    assert.equal(listEmails(owner).at(-1).subject, 'Canceled: Interview');
+  });
+
+  test('is not sent to the deleted address', async () => {
+    const { professional } = await createDeletionContext();
+
+    await runCalendarJob();
+
+    assert.deepEqual(listPropertyValues(professional, 'METHOD'), ['REQUEST']);
+  });
 });

@@ -91,7 +91,7 @@ test('a closed application refuses a proposal', async () => {
   assert.equal(response.body.error.code, 'invalid_transition');
 });
 
-test('selecting a time twice schedules it, and notifies each participant once', async () => {
+test('both of two concurrent selections of a time return it as scheduled', async () => {
   const context = await createProposalContext(backend, PROPOSAL);
 
   const responses = await Promise.all([selectTime(context, SECOND_TIME), selectTime(context, SECOND_TIME)]);
@@ -100,14 +100,21 @@ test('selecting a time twice schedules it, and notifies each participant once', 
     responses.map(({ body }) => body.interview.startsAt),
     [SECOND_TIME, SECOND_TIME],
   );
-  for (const account of [context.professional, context.owner]) {
-    const notifications = await fetchNotifications(account, 'interview_scheduled');
+});
+
+for (const recipientName of ['professional', 'owner']) {
+  test(`selecting a time twice notifies the ${recipientName} once`, async () => {
+    const context = await createProposalContext(backend, PROPOSAL);
+
+    await Promise.all([selectTime(context, SECOND_TIME), selectTime(context, SECOND_TIME)]);
+
+    const notifications = await fetchNotifications(context[recipientName], 'interview_scheduled');
     assert.deepEqual(
       notifications.map(({ details }) => details),
       [{ startsAt: SECOND_TIME }],
     );
-  }
-});
+  });
+}
 
 for (const [description, changeContext, startsAt] of [
   ['has passed', moveInterviewToPast, PAST_TIME],
@@ -138,21 +145,35 @@ for (const [description, changeContext, startsAt] of [
   });
 }
 
-test('a new proposal cancels the scheduled interview', async () => {
-  const { professional, owner, application } = await createInterviewContext(backend);
+test('a new proposal replaces the scheduled interview', async () => {
+  const { owner, application } = await createInterviewContext(backend);
 
   const { interview } = await createInterviewProposal(owner, application, { proposedTimes: [THIRD_TIME] });
 
   assert.deepEqual([interview.startsAt, interview.proposedTimes], [null, [THIRD_TIME]]);
+});
+
+test('a new proposal notifies the professional of the cancelled interview', async () => {
+  const { professional, owner, application } = await createInterviewContext(backend);
+
+  await createInterviewProposal(owner, application, { proposedTimes: [THIRD_TIME] });
+
   assert.equal((await fetchNotifications(professional, 'interview_cancelled')).length, 1);
 });
 
-test('cancelling a proposal notifies the other participant and keeps the status', async () => {
-  const { professional, owner, application } = await createProposalContext(backend);
+test('cancelling a proposal removes it without a status change', async () => {
+  const { professional, application } = await createProposalContext(backend);
 
   const { body } = await professional.api.delete(`/applications/${application.id}/interview`);
 
   assert.deepEqual([body.status, body.interview], ['interview', null]);
+});
+
+test('cancelling a proposal notifies the other participant', async () => {
+  const { professional, owner, application } = await createProposalContext(backend);
+
+  await professional.api.delete(`/applications/${application.id}/interview`);
+
   assert.equal((await fetchNotifications(owner, 'interview_cancelled')).length, 1);
 });
 
@@ -161,12 +182,19 @@ for (const [actorName, status, recipientName] of [
   ['owner', 'rejected', 'professional'],
   ['professional', 'withdrawn', 'owner'],
 ]) {
-  test(`the status ${status} cancels the interview and notifies the ${recipientName}`, async () => {
+  test(`the status ${status} cancels the interview`, async () => {
     const context = await createInterviewContext(backend);
 
     const { body } = await putStatus(context[actorName], context.application, status);
 
     assert.equal(body.interview, null);
+  });
+
+  test(`the status ${status} notifies the ${recipientName} of the cancelled interview`, async () => {
+    const context = await createInterviewContext(backend);
+
+    await putStatus(context[actorName], context.application, status);
+
     assert.equal((await fetchNotifications(context[recipientName], 'interview_cancelled')).length, 1);
   });
 }

@@ -9,6 +9,7 @@ import { createBlock } from '../factories/chatFactory.js';
 import { createJobListing, createOwner, createRentalListing } from '../factories/listingFactory.js';
 import { uploadMedia } from '../factories/mediaFactory.js';
 import { createProfessional } from '../factories/profileFactory.js';
+import { assertError } from '../support/assertError.js';
 import { setUpBackend } from '../support/setUpBackend.js';
 import { fetchApplication, fetchNotifications, putStatus } from './applicationRequests.js';
 
@@ -16,10 +17,6 @@ const backend = await setUpBackend();
 
 function postApplication({ professional, listing }, body) {
   return professional.api.post(`/listings/${listing.id}/applications`).send(body);
-}
-
-function assertError(response, expectedStatus, expectedCode) {
-  assert.deepEqual([response.status, response.body.error?.code], [expectedStatus, expectedCode]);
 }
 
 test('applying creates a submitted application with its note', async () => {
@@ -116,12 +113,18 @@ for (const [blocker, blocked] of [
   });
 }
 
-test('the daily quota refuses application 101, but not a repeated request', async () => {
+test('the daily quota refuses application 101', async () => {
   const context = await createApplicationContext(backend);
   const otherListing = await createJobListing(context.owner);
   await createQuotaCounter(backend.pool, QUOTAS.applications).penalty(context.professional.id, 99);
 
   assertError(await postApplication({ ...context, listing: otherListing }), 429, 'rate_limited');
+});
+
+test('an exhausted daily quota allows a repeated request', async () => {
+  const context = await createApplicationContext(backend);
+  await createQuotaCounter(backend.pool, QUOTAS.applications).penalty(context.professional.id, 99);
+
   assert.equal((await postApplication(context)).status, 200);
 });
 

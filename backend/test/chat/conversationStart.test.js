@@ -2,35 +2,23 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { createAccount } from '../factories/accountFactory.js';
-import { createApplication } from '../factories/applicationFactory.js';
+import { createApplication, createJobContext } from '../factories/applicationFactory.js';
 import { createBlock, createInquiry, sendMessage } from '../factories/chatFactory.js';
-import { createJobListing, createOwner, createRentalListing } from '../factories/listingFactory.js';
+import { createOwner, createRentalListing, deactivateListing } from '../factories/listingFactory.js';
 import { createProfessional } from '../factories/profileFactory.js';
+import { assertError } from '../support/assertError.js';
 import { getBody } from '../support/getBody.js';
 import { setUpBackend } from '../support/setUpBackend.js';
 
 const backend = await setUpBackend();
 
-async function createJobParties(listingValues) {
-  const [professional, owner] = await Promise.all([createProfessional(backend), createOwner(backend)]);
-  return { professional, owner, listing: await createJobListing(owner, listingValues) };
-}
-
 function postConversation(account, listing, proId) {
   return account.api.post('/conversations').send({ listingId: listing.id, proId });
 }
 
-function closeListing(owner, listing) {
-  return getBody(owner.api.put(`/listings/${listing.id}/status`).send({ status: 'closed' }));
-}
-
-function assertError(response, expectedStatus, expectedCode) {
-  assert.deepEqual([response.status, response.body.error?.code], [expectedStatus, expectedCode]);
-}
-
 describe('a professional', () => {
   test('starts a conversation about an active listing', async () => {
-    const { professional, owner, listing } = await createJobParties();
+    const { professional, owner, listing } = await createJobContext(backend);
 
     const { status, body } = await postConversation(professional, listing);
 
@@ -41,7 +29,7 @@ describe('a professional', () => {
   });
 
   test('gets one conversation from concurrent requests', async () => {
-    const { professional, listing } = await createJobParties();
+    const { professional, listing } = await createJobContext(backend);
 
     const responses = await Promise.all(
       [1, 2, 3].map(() => getBody(postConversation(professional, listing))),
@@ -52,7 +40,7 @@ describe('a professional', () => {
 
   test('reopens an existing conversation after the listing ends', async () => {
     const { professional, owner, listing, conversation } = await createInquiry(backend);
-    await closeListing(owner, listing);
+    await deactivateListing(owner, listing, 'closed');
 
     const { status, body } = await postConversation(professional, listing);
 
@@ -60,14 +48,14 @@ describe('a professional', () => {
   });
 
   test('cannot start an inquiry about a closed listing', async () => {
-    const { professional, owner, listing } = await createJobParties();
-    await closeListing(owner, listing);
+    const { professional, owner, listing } = await createJobContext(backend);
+    await deactivateListing(owner, listing, 'closed');
 
     assertError(await postConversation(professional, listing), 409, 'listing_unavailable');
   });
 
   test('cannot start an inquiry after expiresAt, even before the expiry job runs', async () => {
-    const { professional, listing } = await createJobParties();
+    const { professional, listing } = await createJobContext(backend);
     await backend.pool.query(`UPDATE listings SET expires_at = now() - interval '1 minute' WHERE id = $1`, [
       listing.id,
     ]);
@@ -76,21 +64,21 @@ describe('a professional', () => {
   });
 
   test('starts a conversation about a closed job after applying to it', async () => {
-    const { professional, owner, listing } = await createJobParties();
+    const { professional, owner, listing } = await createJobContext(backend);
     await createApplication(professional, listing);
-    await closeListing(owner, listing);
+    await deactivateListing(owner, listing, 'closed');
 
     assert.equal((await postConversation(professional, listing)).status, 201);
   });
 
   test('gets 404 for a draft', async () => {
-    const { professional, listing } = await createJobParties({ status: 'draft' });
+    const { professional, listing } = await createJobContext(backend, { status: 'draft' });
 
     assertError(await postConversation(professional, listing), 404, 'not_found');
   });
 
   test('gets 404 when the owner blocks them', async () => {
-    const { professional, owner, listing } = await createJobParties();
+    const { professional, owner, listing } = await createJobContext(backend);
     await createBlock(owner, professional);
 
     assertError(await postConversation(professional, listing), 404, 'not_found');
@@ -105,7 +93,7 @@ describe('a professional', () => {
   });
 
   test('needs a profile', async () => {
-    const { listing } = await createJobParties();
+    const { listing } = await createJobContext(backend);
 
     const response = await postConversation(await createAccount(backend, { role: 'pro' }), listing);
 
@@ -115,7 +103,7 @@ describe('a professional', () => {
 
 describe('an owner', () => {
   test('starts a conversation with an applicant', async () => {
-    const { professional, owner, listing } = await createJobParties();
+    const { professional, owner, listing } = await createJobContext(backend);
     await createApplication(professional, listing);
 
     assert.equal((await postConversation(owner, listing, professional.id)).status, 201);
@@ -126,7 +114,7 @@ describe('an owner', () => {
     ['draft', 409],
   ]) {
     test(`gets ${expectedStatus} for an applicant and another listing that is ${listingStatus}`, async () => {
-      const { professional, owner, listing } = await createJobParties();
+      const { professional, owner, listing } = await createJobContext(backend);
       await createApplication(professional, listing);
       const rental = await createRentalListing(owner, { status: listingStatus });
 
@@ -141,7 +129,7 @@ describe('an owner', () => {
   });
 
   test('gets the same error for an unknown proId', async () => {
-    const { owner, listing } = await createJobParties();
+    const { owner, listing } = await createJobContext(backend);
 
     assertError(await postConversation(owner, listing, randomUUID()), 403, 'not_an_applicant');
   });
@@ -154,13 +142,13 @@ describe('an owner', () => {
   });
 
   test('cannot message their own listing', async () => {
-    const { owner, listing } = await createJobParties();
+    const { owner, listing } = await createJobContext(backend);
 
     assertError(await postConversation(owner, listing), 403, 'own_listing');
   });
 
   test('cannot ask about the listing of another owner', async () => {
-    const { listing } = await createJobParties();
+    const { listing } = await createJobContext(backend);
 
     assertError(await postConversation(await createOwner(backend), listing), 403, 'wrong_role');
   });

@@ -30,7 +30,7 @@ async function createPhotoInquiry() {
 }
 
 describe('anonymizeUserMessages', () => {
-  test('keeps the text, and removes the sender and the photo', async () => {
+  test('leaves only the text of a message', async () => {
     const { professional, owner, conversation } = await createPhotoInquiry();
 
     await runService(anonymizeUserMessages, professional.id);
@@ -51,7 +51,7 @@ describe('anonymizeUserMessages', () => {
 });
 
 describe('removeMessage', () => {
-  test('removes the text and the photo, and keeps the sequence number', async () => {
+  test('leaves an empty message at the same sequence number', async () => {
     const { owner, conversation, message } = await createPhotoInquiry();
 
     await runService(removeMessage, message.id);

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 import { createInquiry, sendMessage } from '../factories/chatFactory.js';
 import { emitMessage, recordEvents } from '../support/chatSocket.js';
 import { startTestBackend } from '../support/testBackend.js';
@@ -81,18 +81,25 @@ for (const [description, body] of Object.entries(BODIES)) {
   });
 }
 
-test('a send during a database outage gets a 5xx error, and the socket stays open', async (context) => {
-  const { firstServer, conversation, ownerSocket } = await startCluster(context);
-  await setDatabaseAvailable(firstServer, false);
+describe('a send during a database outage', () => {
+  async function sendDuringOutage({ firstServer, conversation, ownerSocket }) {
+    await setDatabaseAvailable(firstServer, false);
+    return emitMessage(ownerSocket, { clientId: 'client-1', conversationId: conversation.id, body: 'Hello' });
+  }
 
-  const sending = emitMessage(ownerSocket, {
-    clientId: 'client-1',
-    conversationId: conversation.id,
-    body: 'Hello',
+  test('gets a 5xx error', async (context) => {
+    const cluster = await startCluster(context);
+
+    await assert.rejects(sendDuringOutage(cluster), ({ status }) => status >= 500);
   });
 
-  await assert.rejects(sending, ({ status }) => status >= 500);
-  assert.equal(ownerSocket.connected, true);
+  test('leaves the socket open', async (context) => {
+    const cluster = await startCluster(context);
+
+    await assert.rejects(sendDuringOutage(cluster));
+
+    assert.equal(cluster.ownerSocket.connected, true);
+  });
 });
 
 test('a lost LISTEN connection releases its pool slot', async (context) => {

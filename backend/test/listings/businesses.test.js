@@ -112,16 +112,33 @@ test('GET /me/businesses pages from oldest to newest', async () => {
   );
 });
 
-test('a listing moves with its business and keeps its expiry date', async () => {
-  const owner = await createOwner(backend);
-  const listing = await createJobListing(owner);
+describe('after its business moves, a listing', () => {
+  const NEW_YORK_LOCATION = { lat: 40.71, lng: -74.01, timeZone: 'America/New_York' };
 
-  await owner.api
-    .put(`/businesses/${owner.business.id}`)
-    .send(buildBusinessInput({ lat: 40.71, lng: -74.01, timeZone: 'America/New_York' }));
+  function moveBusiness(owner) {
+    return getBody(
+      owner.api.put(`/businesses/${owner.business.id}`).send(buildBusinessInput(NEW_YORK_LOCATION)),
+    );
+  }
 
-  const { lat, lng, expiresOn } = await getBody(owner.api.get(`/listings/${listing.id}`));
-  assert.deepEqual({ lat, lng, expiresOn }, { lat: 40.71, lng: -74.01, expiresOn: listing.expiresOn });
+  test('has the new coordinates', async () => {
+    const owner = await createOwner(backend);
+    const listing = await createJobListing(owner);
+
+    await moveBusiness(owner);
+
+    const { lat, lng } = await getBody(owner.api.get(`/listings/${listing.id}`));
+    assert.deepEqual([lat, lng], [NEW_YORK_LOCATION.lat, NEW_YORK_LOCATION.lng]);
+  });
+
+  test('keeps its expiry date in the new time zone', async () => {
+    const owner = await createOwner(backend);
+    const listing = await createJobListing(owner);
+
+    await moveBusiness(owner);
+
+    assert.equal((await getBody(owner.api.get(`/listings/${listing.id}`))).expiresOn, listing.expiresOn);
+  });
 });
 
 describe('DELETE /businesses/:id', () => {

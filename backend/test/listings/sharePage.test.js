@@ -36,15 +36,16 @@ describe('access', () => {
     ['closed', 410],
     ['expired', 410],
   ]) {
-    test(`the page and its photo return ${expectedStatus} when the listing is ${status}`, async () => {
+    test(`the page returns ${expectedStatus} when the listing is ${status}`, async () => {
       const listing = await createListingWithStatus(owner, status);
 
-      const responses = [await getPage(listing), await getPhoto(listing)];
+      assert.equal((await getPage(listing)).status, expectedStatus);
+    });
 
-      assert.deepEqual(
-        responses.map((response) => response.status),
-        [expectedStatus, expectedStatus],
-      );
+    test(`the photo returns ${expectedStatus} when the listing is ${status}`, async () => {
+      const listing = await createListingWithStatus(owner, status);
+
+      assert.equal((await getPhoto(listing)).status, expectedStatus);
     });
   }
 

@@ -57,12 +57,19 @@ describe('DELETE /media/:id', () => {
     ]);
   });
 
-  test('leaves a resume with its application', async () => {
-    const { professional, owner, resume } = await createSentResume();
+  test('removes a sent resume from the profile', async () => {
+    const { professional, resume } = await createSentResume();
 
     await professional.api.delete(resume.path);
 
     assert.deepEqual(await listOwnMedia(professional, 'resume'), []);
+  });
+
+  test('leaves a sent resume with its application', async () => {
+    const { professional, owner, resume } = await createSentResume();
+
+    await getBody(professional.api.delete(resume.path));
+
     assert.equal((await owner.api.get(resume.path)).status, 200);
   });
 });

@@ -5,6 +5,7 @@ import { BYTES_PER_MEGABYTE } from '@chairwell/common/limits.js';
 import sharp from 'sharp';
 import { createAccount } from '../factories/accountFactory.js';
 import { createImage, createPdf, sendUpload, uploadMedia } from '../factories/mediaFactory.js';
+import { assertError } from '../support/assertError.js';
 import { getBody } from '../support/getBody.js';
 import { setUpBackend } from '../support/setUpBackend.js';
 import { countStoredFiles } from '../support/storedFiles.js';
@@ -162,12 +163,17 @@ describe('refused files', () => {
     ],
   ];
   for (const [description, kind, contents, expectedStatus, expectedCode] of refusedFiles) {
-    test(`${description} is refused with ${expectedCode} and stores nothing`, async () => {
-      const previousFileCount = await countStoredFiles(backend);
-
+    test(`${description} is refused with ${expectedCode}`, async () => {
       const response = await sendUpload(account, { kind, contents: await contents });
 
-      assert.deepEqual([response.status, response.body.error?.code], [expectedStatus, expectedCode]);
+      assertError(response, expectedStatus, expectedCode);
+    });
+
+    test(`${description} leaves no stored file`, async () => {
+      const previousFileCount = await countStoredFiles(backend);
+
+      await sendUpload(account, { kind, contents: await contents });
+
       assert.equal(await countStoredFiles(backend), previousFileCount);
     });
   }

@@ -54,13 +54,20 @@ describe('limits', () => {
 });
 
 describe('a repeated id', () => {
-  test('saves the new values without a second item or file', async () => {
+  test('saves the new values in the same item', async () => {
     const { account, photos } = await createPortfolio(['Fade', 'Bob']);
-    const previousFileCount = await countStoredFiles(backend);
 
     await uploadMedia(account, { id: photos[0].id, caption: 'Skin fade' });
 
     assert.deepEqual(await listCaptions(account), ['Skin fade', 'Bob']);
+  });
+
+  test('leaves no second file', async () => {
+    const { account, photos } = await createPortfolio(['Fade']);
+    const previousFileCount = await countStoredFiles(backend);
+
+    await uploadMedia(account, { id: photos[0].id });
+
     assert.equal(await countStoredFiles(backend), previousFileCount);
   });
 

@@ -40,13 +40,17 @@ describe('POST /reports', () => {
     assert.deepEqual(await getBody(sendReport(professional, 'listing', listing)), report);
   });
 
-  test('either person of a blocked pair can report the other', async () => {
-    const { professional, owner } = await createApplicationContext(backend);
-    await createBlock(owner, professional);
+  for (const [reporterName, targetName] of [
+    ['professional', 'owner'],
+    ['owner', 'professional'],
+  ]) {
+    test(`the ${reporterName} can report the ${targetName} after a block by the owner`, async () => {
+      const context = await createApplicationContext(backend);
+      await createBlock(context.owner, context.professional);
 
-    assert.equal((await sendReport(professional, 'user', owner)).status, 201);
-    assert.equal((await sendReport(owner, 'user', professional)).status, 201);
-  });
+      assert.equal((await sendReport(context[reporterName], 'user', context[targetName])).status, 201);
+    });
+  }
 
   test('returns 403 for the content of the reporter', async () => {
     const { owner, listing } = await createJobContext(backend);
@@ -81,14 +85,17 @@ describe('POST /reports', () => {
     assert.equal((await sendReport(owner, 'user', professional)).status, 404);
   });
 
-  test('accepts a professional who opened a conversation only after their first message', async () => {
+  test('returns 404 for a professional who opened a conversation without writing', async () => {
+    const { professional, owner } = await createInquiry(backend);
+
+    assert.equal((await sendReport(owner, 'user', professional)).status, 404);
+  });
+
+  test('accepts a professional who wrote to the reporter', async () => {
     const { professional, owner, conversation } = await createInquiry(backend);
-
-    const beforeMessage = await sendReport(owner, 'user', professional);
     await sendMessage(professional, conversation);
-    const afterMessage = await sendReport(owner, 'user', professional);
 
-    assert.deepEqual([beforeMessage.status, afterMessage.status], [404, 201]);
+    assert.equal((await sendReport(owner, 'user', professional)).status, 201);
   });
 
   for (const [description, values] of [

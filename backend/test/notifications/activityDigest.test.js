@@ -173,18 +173,22 @@ describe('grouping', () => {
     assert.equal(listEmails(account)[0].subject, 'You have 2 updates on Chairwell');
   });
 
-  test('a read notification does not shorten the delay of a newer one', async () => {
-    const account = await createNotifiedAccount();
-    await getBody(account.api.post('/notifications/read'));
-    await runDigestJobs(backend, '4 minutes');
-    await createWaitingReminder(account);
+  for (const [elapsedTime, expectedCount] of [
+    ['0 minutes', 0],
+    ['4 minutes', 1],
+  ]) {
+    test(`${elapsedTime} after a read notification was due, a newer one has caused ${expectedCount} emails`, async () => {
+      const account = await createNotifiedAccount();
+      await getBody(account.api.post('/notifications/read'));
+      await runDigestJobs(backend, '4 minutes');
+      await createWaitingReminder(account);
+      await runDigestJobs(backend, '2 minutes');
 
-    await runDigestJobs(backend, '2 minutes');
-    assert.equal(listEmails(account).length, 0);
+      await runDigestJobs(backend, elapsedTime);
 
-    await runDigestJobs(backend, '4 minutes');
-    assert.equal(listEmails(account).length, 1);
-  });
+      assert.equal(listEmails(account).length, expectedCount);
+    });
+  }
 
   test('a second run sends nothing again', async () => {
     const { owner } = await createOwnerWithActivity();

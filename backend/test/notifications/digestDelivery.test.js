@@ -9,7 +9,7 @@ import { runDigestJobs } from './runDigestJobs.js';
 const backend = await setUpBackend();
 const { inbox } = backend;
 
-test('an SMTP outage delays the email and loses no entry', async () => {
+test('an SMTP outage loses no entry', async () => {
   const { professional, owner, conversation } = await createInquiry(backend);
   await sendMessage(professional, conversation);
   await createWaitingReminder(owner);
@@ -37,25 +37,38 @@ test('concurrent runs send one email', async () => {
   assert.equal(inbox.listMessages(account.email).length, 1);
 });
 
+/** Queues an email for each of two accounts, and makes the mailer reject the first attempt. */
+async function createRejectionContext(testContext, { command, responseCode }) {
+  const [rejectedAccount, nextAccount] = [await createAccount(backend), await createAccount(backend)];
+  await createWaitingReminder(rejectedAccount);
+  await runDigestJobs(backend, '1 minute');
+  await createWaitingReminder(nextAccount);
+  const rejection = Object.assign(new Error('email rejected'), { command, responseCode });
+  const { mock } = testContext.mock.method(backend.dependencies.mailer, 'sendMail');
+  mock.mockImplementationOnce(() => Promise.reject(rejection));
+  return { rejectedAccount, nextAccount };
+}
+
 for (const [command, responseCode, outcome, expectedCount] of [
   ['RCPT TO', 450, 'retried', 1],
   ['RCPT TO', 550, 'not retried', 0],
   ['DATA', 451, 'retried', 1],
   ['DATA', 554, 'not retried', 0],
 ]) {
-  test(`an email rejected at ${command} with ${responseCode} is ${outcome}, and does not delay the next`, async (context) => {
-    const [rejectedAccount, nextAccount] = [await createAccount(backend), await createAccount(backend)];
-    await createWaitingReminder(rejectedAccount);
-    await runDigestJobs(backend, '1 minute');
-    await createWaitingReminder(nextAccount);
-    const rejection = Object.assign(new Error('email rejected'), { command, responseCode });
-    const { mock } = context.mock.method(backend.dependencies.mailer, 'sendMail');
-    mock.mockImplementationOnce(() => Promise.reject(rejection));
+  test(`an email rejected at ${command} with ${responseCode} is ${outcome}`, async (testContext) => {
+    const { rejectedAccount } = await createRejectionContext(testContext, { command, responseCode });
+    await runDigestJobs(backend);
 
     await runDigestJobs(backend);
-    assert.equal(inbox.listMessages(nextAccount.email).length, 1);
 
-    await runDigestJobs(backend);
     assert.equal(inbox.listMessages(rejectedAccount.email).length, expectedCount);
+  });
+
+  test(`an email rejected at ${command} with ${responseCode} does not delay the next`, async (testContext) => {
+    const { nextAccount } = await createRejectionContext(testContext, { command, responseCode });
+
+    await runDigestJobs(backend);
+
+    assert.equal(inbox.listMessages(nextAccount.email).length, 1);
   });
 }

@@ -96,13 +96,22 @@ test('createNotifications stores nothing for a deleted account', async () => {
   assert.equal(rowCount, 0);
 });
 
-test('a later block hides a notification from the inbox and the unread count', async () => {
+test('a later block hides a notification from the inbox', async () => {
   const owner = await createOwner(backend);
   const { professional } = await createApplicant(owner);
 
   await createBlock(professional, owner);
 
-  assert.deepEqual([await listInbox(owner), await getUnreadCount(owner)], [[], 0]);
+  assert.deepEqual(await listInbox(owner), []);
+});
+
+test('a later block removes a notification from the unread count', async () => {
+  const owner = await createOwner(backend);
+  const { professional } = await createApplicant(owner);
+
+  await createBlock(professional, owner);
+
+  assert.equal(await getUnreadCount(owner), 0);
 });
 
 test('a deleted account has no name in the inbox', async () => {

@@ -16,18 +16,20 @@ async function listSavedSearches(account) {
   return (await getBody(account.api.get('/saved-searches'))).items;
 }
 
-test('a saved search keeps its label and its non-empty criteria', async () => {
+test('a saved search keeps its locationLabel', async () => {
   const professional = await createAccount(backend, { role: 'pro' });
 
-  await postSavedSearch(professional, {
-    locationLabel: 'Austin, TX',
-    profession: 'barber',
-    payType: [],
-    query: ' ',
-  });
+  await postSavedSearch(professional, { locationLabel: 'Austin, TX 78701' });
+
+  assert.equal((await listSavedSearches(professional))[0].locationLabel, 'Austin, TX 78701');
+});
+
+test('a saved search keeps only its non-empty criteria', async () => {
+  const professional = await createAccount(backend, { role: 'pro' });
+
+  await postSavedSearch(professional, { profession: 'barber', payType: [], query: ' ' });
 
   const [savedSearch] = await listSavedSearches(professional);
-  assert.equal(savedSearch.locationLabel, 'Austin, TX');
   assert.deepEqual(savedSearch.criteria, buildCriteria({ profession: ['barber'] }));
 });
 
@@ -49,7 +51,7 @@ test('saving equal criteria returns the existing search with status 200', async 
   assert.deepEqual([response.status, response.body.id], [200, savedSearch.id]);
 });
 
-test('11 concurrent saves store 10 searches and reject one', async () => {
+test('concurrent saves cannot exceed the limit of 10 searches', async () => {
   const professional = await createAccount(backend, { role: 'pro' });
 
   const responses = await Promise.all(
