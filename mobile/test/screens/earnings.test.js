@@ -102,6 +102,15 @@ describe('Comparison', () => {
     expect(await screen.findByRole('img', { name: /The lines cross at \$666\.67/ })).toBeOnTheScreen();
   });
 
+  test('a listing on the second page of Saved can be selected', async () => {
+    const newerListings = await factories.insertListingCopies(backend, hourlyJob, Array(20).fill({}));
+    await compareSavedListings([rental, ...newerListings]);
+
+    await pressButton('Show more saved listings');
+
+    expect(await screen.findByRole('checkbox', { name: /Corner booth/ })).toBeEnabled();
+  });
+
   test('of four saved listings, at most three can be selected', async () => {
     await compareSavedListings([commissionJob, rental, hourlyJob, jobWithoutPay]);
 

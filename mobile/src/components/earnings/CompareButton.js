@@ -5,12 +5,12 @@ import { MAX_COMPARED_LISTINGS } from '../../hooks/useEarnings';
 import { Button } from '../ui/Button';
 import { ComparisonPicker } from './ComparisonPicker';
 
-/** Compares the `listings` that have not ended, after a selection if there are too many. Needs at least two. */
-export function CompareButton({ listings }) {
+/** Compares the visible listings of `query`, a `usePagedQuery` result, after a selection if there are too many. */
+export function CompareButton({ query }) {
   const { t } = useTranslation('earnings');
   const [isPicking, setIsPicking] = useState(false);
-  const visibleListings = listings.filter((listing) => listing.isVisible);
-  if (visibleListings.length < 2) {
+  const visibleListings = query.data.filter((listing) => listing.isVisible);
+  if (visibleListings.length < 2 && !query.hasNextPage) {
     return null;
   }
 
@@ -20,7 +20,7 @@ export function CompareButton({ listings }) {
   }
 
   function handlePress() {
-    if (visibleListings.length > MAX_COMPARED_LISTINGS) {
+    if (visibleListings.length > MAX_COMPARED_LISTINGS || query.hasNextPage) {
       setIsPicking(true);
     } else {
       openComparison(visibleListings.map((listing) => listing.id));
@@ -38,6 +38,7 @@ export function CompareButton({ listings }) {
       {isPicking && (
         <ComparisonPicker
           listings={visibleListings}
+          query={query}
           onConfirm={openComparison}
           onClose={() => setIsPicking(false)}
         />

@@ -3,14 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MAX_COMPARED_LISTINGS } from '../../hooks/useEarnings';
 import { usePayText } from '../../hooks/usePayText';
+import { useToast } from '../../hooks/useToast';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { MenuRow } from '../ui/MenuRow';
+import { OnlineButton } from '../ui/OnlineButton';
 import { Sheet } from '../ui/Sheet';
 
-export function ComparisonPicker({ listings, onConfirm, onClose }) {
+/** Selects among `listings`, and offers the next page of `query`, from which they come. */
+export function ComparisonPicker({ listings, query, onConfirm, onClose }) {
   const { t } = useTranslation('earnings');
   const { formatPay } = usePayText();
+  const { showError } = useToast();
   const [selectedIds, setSelectedIds] = useState([]);
   const title = t('picker.title', { limit: MAX_COMPARED_LISTINGS });
 
@@ -52,6 +56,14 @@ export function ComparisonPicker({ listings, onConfirm, onClose }) {
       <View role="group" aria-label={title}>
         {listings.map(renderOption)}
       </View>
+      {query.hasNextPage && (
+        <OnlineButton
+          variant="ghost"
+          label={t('picker.showMore')}
+          isPending={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage({ throwOnError: true }).catch(showError)}
+        />
+      )}
     </Sheet>
   );
 }

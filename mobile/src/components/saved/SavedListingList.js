@@ -13,7 +13,7 @@ export function SavedListingList() {
     <PagedList
       query={query}
       renderItem={(listing) => <ListingCard listing={listing} />}
-      header={query.data?.length > 1 ? <CompareButton listings={query.data} /> : null}
+      header={query.data?.length > 1 ? <CompareButton query={query} /> : null}
       emptyState={
         <EmptyState
           icon="heart-outline"
