@@ -42,13 +42,16 @@ test('the Open Graph title is the exact text', async ({ page }) => {
   );
 });
 
-test('the JobPosting data has the exact title and an escaped description', async ({ page }) => {
-  const jobPosting = JSON.parse(await page.locator('script[type="application/ld+json"]').textContent());
+async function readJobPosting(page) {
+  return JSON.parse(await page.locator('script[type="application/ld+json"]').textContent());
+}
 
-  expect(jobPosting).toMatchObject({
-    title: `Title ${MARKUP}`,
-    description: expect.not.stringContaining('<b>'),
-  });
+test('the JobPosting title is the exact text', async ({ page }) => {
+  expect((await readJobPosting(page)).title).toBe(`Title ${MARKUP}`);
+});
+
+test('the JobPosting description is escaped', async ({ page }) => {
+  expect((await readJobPosting(page)).description).not.toContain('<b>');
 });
 
 test('the cover photo loads without a session', async ({ page }) => {

@@ -41,15 +41,16 @@ test('the camera starts at the west, south, east and north bounds of initialRegi
   expect(getNativeView('Camera').props.initialViewState).toEqual({ bounds: [-98, 29.5, -96, 30.5] });
 });
 
-test.each([true, false])('isInteractive %s sets panning and zooming, and never rotation', (isInteractive) => {
+test.each([true, false])('isInteractive %s sets panning and zooming', (isInteractive) => {
   renderMap({ isInteractive });
 
-  expect(getNativeView('Map').props).toMatchObject({
-    dragPan: isInteractive,
-    touchZoom: isInteractive,
-    touchRotate: false,
-    touchPitch: false,
-  });
+  expect(getNativeView('Map').props).toMatchObject({ dragPan: isInteractive, touchZoom: isInteractive });
+});
+
+test('an interactive map cannot be rotated or tilted', () => {
+  renderMap({ isInteractive: true });
+
+  expect(getNativeView('Map').props).toMatchObject({ touchRotate: false, touchPitch: false });
 });
 
 test('the circle is a closed polygon whose vertices are radiusKm from its centre', () => {

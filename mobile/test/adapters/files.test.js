@@ -50,17 +50,39 @@ test('deleteFile accepts a file that is already deleted', async () => {
   expect(file.exists).toBe(false);
 });
 
-test('shareRemoteFile downloads with the headers over an earlier file, and shares the result', async () => {
-  const earlierFile = writeCacheFile('Exports/export.zip');
-  const downloadFile = jest.spyOn(File, 'downloadFileAsync');
-  const url = 'https://chairwell.test/me/export';
-  const headers = { Authorization: 'Bearer token' };
+describe('shareRemoteFile', () => {
+  const REMOTE_FILE = {
+    url: 'https://chairwell.test/me/export',
+    headers: { Authorization: 'Bearer token' },
+    fileName: 'export.zip',
+    mimeType: 'application/zip',
+  };
 
-  await files.shareRemoteFile({ url, headers, fileName: 'export.zip', mimeType: 'application/zip' });
+  test('downloads with the headers', async () => {
+    const downloadFile = jest.spyOn(File, 'downloadFileAsync');
 
-  expect(downloadFile).toHaveBeenCalledWith(url, expect.any(File), expect.objectContaining({ headers }));
-  expect(await earlierFile.text()).toContain(url);
-  expect(shareAsync).toHaveBeenCalledWith(earlierFile.uri, { mimeType: 'application/zip' });
+    await files.shareRemoteFile(REMOTE_FILE);
+
+    const { url, headers } = REMOTE_FILE;
+    expect(downloadFile).toHaveBeenCalledWith(url, expect.any(File), expect.objectContaining({ headers }));
+  });
+
+  test('overwrites an earlier download', async () => {
+    const earlierFile = writeCacheFile('Exports/export.zip');
+
+    await files.shareRemoteFile(REMOTE_FILE);
+
+    expect(await earlierFile.text()).toContain(REMOTE_FILE.url);
+  });
+
+  test('shares the downloaded file', async () => {
+    shareAsync.mockClear();
+
+    await files.shareRemoteFile(REMOTE_FILE);
+
+    const { uri } = new File(Paths.cache, 'Exports/export.zip');
+    expect(shareAsync).toHaveBeenCalledWith(uri, { mimeType: 'application/zip' });
+  });
 });
 
 describe('ending the session', () => {

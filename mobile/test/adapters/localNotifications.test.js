@@ -70,12 +70,19 @@ test('a tap passes its target to the listener', () => {
   expect(listener.mock.calls).toEqual([[TARGET]]);
 });
 
-test('the tap that launched the app is delivered and then cleared', () => {
+test('the tap that launched the app is delivered', () => {
   Notifications.getLastNotificationResponse.mockReturnValueOnce(TAP_RESPONSE);
   const listener = jest.fn();
 
   localNotifications.addTapListener(listener);
 
   expect(listener.mock.calls).toEqual([[TARGET]]);
+});
+
+test('the tap that launched the app is cleared after its delivery', () => {
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(TAP_RESPONSE);
+
+  localNotifications.addTapListener(jest.fn());
+
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
 });

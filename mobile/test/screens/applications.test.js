@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { backend, factories, setUpBackend } from '../support/backend';
-import { fillField, findHeading, pressButton, selectOption } from '../support/interactions';
+import { fillField, findHeading, pressButton } from '../support/interactions';
 import { mockPdfSelection } from '../support/pickers';
 import { renderApp } from '../support/renderApp';
 
@@ -20,7 +20,7 @@ async function submitApplication() {
 }
 
 describe('acceptance check 4: applying to an active job', () => {
-  test('three taps from Home show a toast and the status Submitted', async () => {
+  test('three taps from Home set the status Submitted', async () => {
     const { professional } = await factories.createJobContext(backend, { title: 'Balayage specialist' });
     await renderApp({ account: professional });
 
@@ -28,6 +28,13 @@ describe('acceptance check 4: applying to an active job', () => {
     await submitApplication();
 
     expect(await screen.findByRole('button', { name: 'Submitted' })).toBeOnTheScreen();
+  });
+
+  test('a toast confirms it', async () => {
+    await openJob(await factories.createJobContext(backend));
+
+    await submitApplication();
+
     expect(await screen.findByText('Application sent')).toBeOnTheScreen();
   });
 
@@ -91,10 +98,10 @@ describe('acceptance check 6: an owner opens the applicant', () => {
 });
 
 describe('the apply sheet', () => {
-  test('sends the note and the current resume, then requests notification permission', async () => {
+  test('sends the note and the current resume', async () => {
     const context = await factories.createJobContext(backend);
     const resume = await factories.uploadMedia(context.professional, { kind: 'resume' });
-    const { adapters } = await openJob(context);
+    await openJob(context);
     await pressButton('Apply');
 
     await fillField('Note (optional)', 'I can start in May.');
@@ -104,6 +111,14 @@ describe('the apply sheet', () => {
     expect(await fetchReceivedApplications(context.owner)).toMatchObject([
       { note: 'I can start in May.', resumeMediaId: resume.id },
     ]);
+  });
+
+  test('requests notification permission after it is sent', async () => {
+    const { adapters } = await openJob(await factories.createJobContext(backend));
+
+    await submitApplication();
+
+    await screen.findByText('Application sent');
     expect(adapters.localNotifications.requestPermission).toHaveBeenCalledTimes(1);
   });
 
@@ -196,22 +211,30 @@ describe('My applications', () => {
     expect(screen.getByText('Deleted account')).toBeOnTheScreen();
   });
 
-  test("the professional books an interview time, shown also in the business's time zone", async () => {
-    const date = factories.getFutureTime(5).slice(0, 10);
-    const proposedTimes = [`${date}T19:00:00.000Z`, `${date}T21:00:00.000Z`];
-    const { professional, owner, listing } = await factories.createProposalContext(backend, {
+  test("a proposed interview time is also shown in the business's time zone", async () => {
+    const proposedTimes = [`${factories.getFutureTime(5).slice(0, 10)}T21:00:00.000Z`];
+    const { professional, listing, application } = await factories.createProposalContext(backend, {
       proposedTimes,
     });
     await backend.pool.query(`UPDATE listings SET time_zone = 'Pacific/Niue' WHERE id = $1`, [listing.id]);
-    await renderApp({ account: professional, path: '/applications' });
 
+    await renderApp({ account: professional, path: `/applications/${application.id}` });
+
+    expect(await screen.findByRole('radio', { name: /10:00\sAM at the business/ })).toBeOnTheScreen();
+  });
+
+  test('the professional books an interview time', async () => {
+    const { professional, owner, application } = await factories.createProposalContext(backend);
+    await renderApp({ account: professional, path: '/applications' });
     await pressButton(/Pick your interview time/);
-    await selectOption(/10:00\sAM at the business/);
+    const [, secondOption] = await screen.findAllByRole('radio');
+
+    fireEvent.press(secondOption);
     await pressButton('Confirm time');
 
     await findHeading('Interview booked');
     expect(await fetchReceivedApplications(owner)).toMatchObject([
-      { interview: { startsAt: proposedTimes[1] } },
+      { interview: { startsAt: application.interview.proposedTimes[1] } },
     ]);
   });
 });

@@ -65,24 +65,40 @@ describe('Conversation', () => {
     expect(await screen.findByText('Read')).toBeOnTheScreen();
   });
 
-  test('a photo queued offline is sent and deleted after an app update moves its directory', async () => {
-    const { adapters } = await openConversation(professional, conversation);
-    adapters.files.copyToDocuments.mockImplementation(async (uri) => `previous-container/${uri}`);
-    adapters.files.resolveDocumentUri.mockImplementation((uri) => uri.replace('previous-container/', ''));
-    setNetworkConnected(false);
-    await mockPhotoSelection();
-    await pressButton('Send a photo');
-    await pressButton('Choose from your photos');
-    await screen.findByText('Pending');
-    await restartApp();
+  describe('a photo that is queued offline before an app update moves its directory', () => {
+    async function queuePhotoAndUpdateApp() {
+      const { adapters } = await openConversation(professional, conversation);
+      adapters.files.copyToDocuments.mockImplementation(async (uri) => `previous-container/${uri}`);
+      adapters.files.resolveDocumentUri.mockImplementation((uri) => uri.replace('previous-container/', ''));
+      setNetworkConnected(false);
+      await mockPhotoSelection();
+      await pressButton('Send a photo');
+      await pressButton('Choose from your photos');
+      await screen.findByText('Pending');
+      await restartApp();
+      return adapters;
+    }
 
-    setNetworkConnected(true);
+    test('is sent after reconnecting', async () => {
+      await queuePhotoAndUpdateApp();
 
-    const [currentUri] = adapters.files.copyToDocuments.mock.lastCall;
-    await waitFor(() => expect(adapters.files.deleteFile).toHaveBeenCalledWith(currentUri));
-    expect(await factories.listMessages(owner, conversation)).toMatchObject([
-      { mediaId: expect.any(String) },
-    ]);
+      setNetworkConnected(true);
+
+      await waitFor(async () =>
+        expect(await factories.listMessages(owner, conversation)).toMatchObject([
+          { mediaId: expect.any(String) },
+        ]),
+      );
+    });
+
+    test('is deleted from the phone once it is sent', async () => {
+      const { files } = await queuePhotoAndUpdateApp();
+
+      setNetworkConnected(true);
+
+      const [currentUri] = files.copyToDocuments.mock.lastCall;
+      await waitFor(() => expect(files.deleteFile).toHaveBeenCalledWith(currentUri));
+    });
   });
 
   test('an older page is added to the list', async () => {
@@ -94,12 +110,20 @@ describe('Conversation', () => {
     await waitFor(() => expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(35));
   });
 
-  test('a message over 4,000 characters shows the limit and cannot be sent', async () => {
+  test('a message over 4,000 characters shows the limit', async () => {
     await openConversation(professional, conversation);
 
     await fillField('Message', 'a'.repeat(4001));
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/4,?000 characters/);
+  });
+
+  test('a message over 4,000 characters cannot be sent', async () => {
+    await openConversation(professional, conversation);
+
+    await fillField('Message', 'a'.repeat(4001));
+
+    await screen.findByRole('alert');
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
@@ -126,34 +150,54 @@ describe('Conversation', () => {
     expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
   });
 
-  test('the history with a deleted owner stays readable, without a composer', async () => {
-    await factories.sendMessage(owner, conversation, 'Rent is due on Mondays');
-    await owner.api.delete('/me');
-    await backend.runJob('erase_deleted_accounts');
+  describe('with a deleted owner', () => {
+    beforeEach(async () => {
+      await factories.sendMessage(owner, conversation, 'Rent is due on Mondays');
+      await owner.api.delete('/me');
+      await backend.runJob('erase_deleted_accounts');
+      await renderApp({ account: professional, path: `/conversations/${conversation.id}` });
+      await findHeading('Deleted account');
+    });
 
-    await renderApp({ account: professional, path: `/conversations/${conversation.id}` });
+    test('the history stays readable', async () => {
+      const name = 'Deleted account: Rent is due on Mondays';
 
-    await screen.findByRole('button', { name: 'Deleted account: Rent is due on Mondays' });
-    expect(await findHeading('Deleted account')).toBeOnTheScreen();
-    expect(screen.getByText('Removed listing')).toBeOnTheScreen();
-    expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
+      expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+    });
+
+    test('the listing reads "Removed listing"', () => {
+      expect(screen.getByText('Removed listing')).toBeOnTheScreen();
+    });
+
+    test('there is no composer', () => {
+      expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
+    });
   });
 });
 
 describe('blocks', () => {
-  test('blocking removes the conversation and its unread count', async () => {
+  /** Blocks the owner from one conversation, while another with them has an unread message. */
+  async function blockFromConversation() {
     const otherListing = await factories.createJobListing(owner);
     await factories.sendMessage(owner, await factories.createConversation(professional, otherListing));
     await renderApp({ account: professional, path: '/(main)/(pro)/messages' });
     await screen.findByLabelText('Messages, 1 unread');
     await pressButton(/Window chair for rent/);
-
     await pressButton('Report or block');
     await pressButton('Block');
     await findHeading('Block this person?');
     await pressButton('Block');
+  }
+
+  test('blocking removes the conversations', async () => {
+    await blockFromConversation();
 
     expect(await findHeading('No messages yet')).toBeOnTheScreen();
+  });
+
+  test('blocking clears the tab badge', async () => {
+    await blockFromConversation();
+
     expect(await screen.findByLabelText('Messages')).toBeOnTheScreen();
   });
 

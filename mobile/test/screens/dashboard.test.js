@@ -140,16 +140,27 @@ describe('managing a posting', () => {
 });
 
 describe('businesses', () => {
-  test('the business page shows its description and open listings', async () => {
-    const owner = await factories.createOwner(backend, { description: 'Six chairs on Congress.' });
-    await factories.createRentalListing(owner, { title: 'Window chair' });
-
+  async function openBusinessPage({ business }) {
     await renderApp({
       account: await factories.createProfessional(backend),
-      path: `/businesses/${owner.business.id}`,
+      path: `/businesses/${business.id}`,
     });
+  }
+
+  test('the business page shows its description', async () => {
+    const owner = await factories.createOwner(backend, { description: 'Six chairs on Congress.' });
+
+    await openBusinessPage(owner);
 
     expect(await screen.findByText('Six chairs on Congress.')).toBeOnTheScreen();
+  });
+
+  test('the business page shows its open listings', async () => {
+    const owner = await factories.createOwner(backend);
+    await factories.createRentalListing(owner, { title: 'Window chair' });
+
+    await openBusinessPage(owner);
+
     expect(await screen.findByText('Window chair')).toBeOnTheScreen();
   });
 

@@ -79,7 +79,7 @@ describe('device location', () => {
     expect(await screen.findByRole('button', { name: 'Address: Austin, TX' })).toBeOnTheScreen();
   });
 
-  test('a denied permission asks for a search, which fills the field', async () => {
+  test('a search fills the field after a denied permission', async () => {
     Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false, status: 'denied' });
     await openBusinessSetup();
 
@@ -118,7 +118,7 @@ describe('moving the pin', () => {
     return account;
   }
 
-  test('a pan moves the point and keeps the address', async () => {
+  test('a pan moves only the point', async () => {
     const account = await openMovePinSheet();
 
     await panMap({ lat: 30.25, lng: -97.75 });

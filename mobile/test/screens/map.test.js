@@ -51,7 +51,7 @@ test('the circle has the origin and the radius of the search', async () => {
   });
 });
 
-test('a pin shows the listing’s card, which opens its detail', async () => {
+test('the card of a selected pin opens the listing', async () => {
   const listing = await createHourlyJob({ title: 'Balayage specialist' });
   await openMap();
 

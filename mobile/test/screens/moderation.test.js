@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { backend, factories, setUpBackend } from '../support/backend';
 import { fillField, findHeading, pressButton, selectOption } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -43,14 +43,28 @@ describe('the menu of a listing', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent('This is required.');
   });
 
-  test('blocks the owner and leaves the listing', async () => {
+  async function confirmBlock() {
+    await pressButton('Block');
+    await findHeading('Block this person?');
+    await pressButton('Block');
+  }
+
+  test('blocks the owner', async () => {
     const { professional, owner } = await openListingMenu();
 
-    await pressButton('Block');
-    await pressButton('Block');
+    await confirmBlock();
 
-    await screen.findByRole('radio', { name: 'Rentals' });
-    expect((await professional.api.get('/blocks')).body.items).toMatchObject([{ blockedId: owner.id }]);
+    await waitFor(async () =>
+      expect((await professional.api.get('/blocks')).body.items).toMatchObject([{ blockedId: owner.id }]),
+    );
+  });
+
+  test('leaves the listing after a block', async () => {
+    await openListingMenu();
+
+    await confirmBlock();
+
+    expect(await findHeading('Find your next job')).toBeOnTheScreen();
   });
 });
 
@@ -90,7 +104,7 @@ describe('moderator screens', () => {
     expect(await findHeading('All caught up')).toBeOnTheScreen();
   });
 
-  test('a listing can be removed and its owner then suspended', async () => {
+  test('the owner of a removed listing can be suspended', async () => {
     const { report } = await factories.createListingReportContext(backend);
     await renderApp({ account: moderator, path: `/reports/${report.id}` });
 

@@ -42,13 +42,22 @@ describe('Inbox', () => {
     expect(await findHeading('Nothing new yet')).toBeOnTheScreen();
   });
 
-  test('the bell opens the inbox, where an expiry reminder opens Extend', async () => {
+  test('the bell opens the inbox', async () => {
     const owner = await factories.createOwner(backend);
-    const listing = await factories.createJobListing(owner);
-    await factories.createInboxNotification(owner, { type: 'listing_expiring', listingId: listing.id });
+    await factories.createWaitingReminder(owner);
     await renderApp({ account: owner });
 
     await pressButton('Notifications, 1 unread');
+
+    expect(await findHeading('Notifications')).toBeOnTheScreen();
+  });
+
+  test('an expiry reminder opens Extend', async () => {
+    const owner = await factories.createOwner(backend);
+    const listing = await factories.createJobListing(owner);
+    await factories.createInboxNotification(owner, { type: 'listing_expiring', listingId: listing.id });
+    await renderApp({ account: owner, path: '/notifications' });
+
     await pressButton(/^Unread, Posting expires soon/);
 
     expect(await findHeading(/^Extend/)).toBeOnTheScreen();
@@ -105,18 +114,29 @@ describe('local notifications', () => {
     await waitFor(() => expect(screen).toHavePathname(`/conversations/${conversation.id}`));
   });
 
-  test('a tap opens the application from a cold start, and Back leads to the dashboard', async () => {
+  /** Closes the owner's app, and launches it by a tap on the notification of the returned application. */
+  async function launchFromNotification() {
     const owner = await factories.createOwner(backend);
     const { tray } = await renderConnectedApp({ account: owner });
     const application = await receiveApplication(owner);
     const notification = await findPresentedNotification(tray);
     await cleanupAsync();
-
     tray.tapNotification(notification);
     await restartApp();
+    return application;
+  }
+
+  test('a tap opens the application from a cold start', async () => {
+    const application = await launchFromNotification();
 
     await waitFor(() => expect(screen).toHavePathname(`/applications/${application.id}`));
+  });
+
+  test('after a cold start from a tap, Back leads to the dashboard', async () => {
+    await launchFromNotification();
+
     await pressButton('Back');
+
     await waitFor(() => expect(screen).toHavePathname('/postings'));
   });
 
@@ -128,20 +148,32 @@ describe('local notifications', () => {
     expect(screen).toHavePathname('/postings');
   });
 
-  test('in the background, a message in the open conversation raises one and stays unread', async () => {
-    const { professional, owner, conversation } = await factories.createInquiry(backend);
-    const { tray, queryClient } = await renderConnectedApp({
-      account: owner,
-      path: `/conversations/${conversation.id}`,
+  describe('a message that reaches the open conversation in the background', () => {
+    async function receiveInBackground() {
+      const { professional, owner, conversation } = await factories.createInquiry(backend);
+      const services = await renderConnectedApp({
+        account: owner,
+        path: `/conversations/${conversation.id}`,
+      });
+      focusManager.setFocused(false);
+      await factories.sendMessage(professional, conversation, 'Hello');
+      await screen.findByText('Hello');
+      return { ...services, owner };
+    }
+
+    test('raises one', async () => {
+      const { tray } = await receiveInBackground();
+
+      expect(await findPresentedNotification(tray)).toMatchObject({ body: 'Hello' });
     });
-    focusManager.setFocused(false);
 
-    await factories.sendMessage(professional, conversation, 'Hello');
+    test('stays unread', async () => {
+      const { owner, queryClient } = await receiveInBackground();
 
-    await findPresentedNotification(tray);
-    await screen.findByText('Hello');
-    await waitFor(() => expect(queryClient.isFetching() + queryClient.isMutating()).toBe(0));
-    expect(await factories.getTotalUnreadCount(owner)).toBe(1);
+      await waitFor(() => expect(queryClient.isFetching() + queryClient.isMutating()).toBe(0));
+
+      expect(await factories.getTotalUnreadCount(owner)).toBe(1);
+    });
   });
 
   test('a message in the open conversation raises none', async () => {

@@ -40,26 +40,42 @@ function waitUntilCached(text) {
 }
 
 describe('a failed request', () => {
-  test('a 500 on publish shows a toast and keeps the form', async () => {
-    const draft = await renderDraftEditor();
-    await fillField('Title', 'Weekend colorist');
-    fakeApi.failNextRequest(`PUT /listings/${draft.id}`, 500);
+  describe('a 500 on Publish', () => {
+    beforeEach(async () => {
+      const draft = await renderDraftEditor();
+      await fillField('Title', 'Weekend colorist');
+      fakeApi.failNextRequest(`PUT /listings/${draft.id}`, 500);
+      await pressButton('Publish');
+    });
 
-    await pressButton('Publish');
+    test('shows a toast', async () => {
+      expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Weekend colorist');
+    test('keeps the form', async () => {
+      await screen.findByText(/Something went wrong/);
+
+      expect(screen.getByLabelText('Title')).toHaveDisplayValue('Weekend colorist');
+    });
   });
 
-  test('a timeout on Apply shows a toast and keeps the note', async () => {
-    const { api } = await writeApplicationNote('I can start on Monday.');
-    api.defaults.timeout = SHORT_TIMEOUT_MS;
-    fakeApi.failNextRequest(`POST /listings/${job.id}/applications`, 'timeout');
+  describe('a timeout on Apply', () => {
+    beforeEach(async () => {
+      const { api } = await writeApplicationNote('I can start on Monday.');
+      api.defaults.timeout = SHORT_TIMEOUT_MS;
+      fakeApi.failNextRequest(`POST /listings/${job.id}/applications`, 'timeout');
+      await pressButton('Submit application');
+    });
 
-    await pressButton('Submit application');
+    test('shows a toast', async () => {
+      expect(await screen.findByText(/We can’t reach Chairwell/)).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByText(/We can’t reach Chairwell/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('I can start on Monday.');
+    test('keeps the note', async () => {
+      await screen.findByText(/We can’t reach Chairwell/);
+
+      expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('I can start on Monday.');
+    });
   });
 
   test('submitting again after a 503 sends the same note', async () => {
@@ -75,7 +91,7 @@ describe('a failed request', () => {
     expect(response.body.items).toMatchObject([{ note: 'I can start on Monday.' }]);
   });
 
-  test('an unreachable server at launch keeps the session and offers a retry', async () => {
+  test('Try again loads the screen after an unreachable server at launch', async () => {
     await renderScreen(professional);
     proxy.setAvailable(false);
     await restartApp({ path: `/listings/${job.id}` });

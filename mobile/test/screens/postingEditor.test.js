@@ -27,23 +27,31 @@ async function fillRequiredJobFields() {
 }
 
 describe('business form', () => {
-  test('Business setup saves the typed address and opens the dashboard', async () => {
+  async function completeBusinessSetup({ name = 'Cedar Barbers', address = 'Austin, TX' } = {}) {
     const account = await factories.createAccount(backend, { role: 'owner' });
     await renderApp({ account });
-
-    await fillField('Business name', 'Cedar Barbers');
+    await fillField('Business name', name);
     await selectOption('Barbershop');
-    await chooseLocation('Address', '1100 S Lamar Blvd, Austin, TX 78704');
+    await chooseLocation('Address', address);
     await pressButton('Save');
+    await screen.findByText('Business saved');
+    return account;
+  }
 
-    await findHeading('No postings yet');
+  test('Business setup creates the business', async () => {
+    const address = '1100 S Lamar Blvd, Austin, TX 78704';
+
+    const account = await completeBusinessSetup({ name: 'Cedar Barbers', address });
+
     expect((await account.api.get('/me/businesses')).body.items).toMatchObject([
-      {
-        name: 'Cedar Barbers',
-        addressLabel: '1100 S Lamar Blvd, Austin, TX 78704',
-        timeZone: 'America/Chicago',
-      },
+      { name: 'Cedar Barbers', addressLabel: address, timeZone: 'America/Chicago' },
     ]);
+  });
+
+  test('Business setup opens the dashboard', async () => {
+    await completeBusinessSetup();
+
+    expect(await findHeading('No postings yet')).toBeOnTheScreen();
   });
 
   test('an added photo is saved with the business', async () => {
@@ -162,7 +170,7 @@ describe('posting editor', () => {
     });
   });
 
-  test('Duplicate publishes a copy and keeps the original', async () => {
+  test('Duplicate publishes a second listing', async () => {
     const owner = await factories.createOwner(backend);
     const { title } = await factories.createListingWithStatus(owner, 'closed');
     await renderApp({ account: owner });

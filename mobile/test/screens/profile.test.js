@@ -57,7 +57,7 @@ describe('acceptance check 1: signing up as a professional', () => {
 });
 
 describe('Profile setup', () => {
-  test('saving the required fields creates the profile and opens Home', async () => {
+  test('saving the required fields creates the profile', async () => {
     const account = await openProfileSetup();
 
     await completeSetup();
@@ -67,6 +67,14 @@ describe('Profile setup', () => {
       primaryProfession: 'barber',
       placeLabel: 'Austin, TX',
     });
+  });
+
+  test('saving opens Home', async () => {
+    await openProfileSetup();
+
+    await completeSetup();
+
+    expect(await findHeading('Find your next job')).toBeOnTheScreen();
   });
 
   test('an empty form marks the name, profession and location as required', async () => {
@@ -147,11 +155,16 @@ describe("an applicant's profile", () => {
     await renderApp({ account: owner, path: `/profiles/${professional.id}` });
   }
 
-  test('a license is marked as self-reported and expired', async () => {
+  test('a license is marked as self-reported', async () => {
     await openApplicantProfile({ licenses: [LICENSE] });
 
     expect(await screen.findByText(/Self-reported/)).toBeOnTheScreen();
-    expect(screen.getByText(/Expired May 31, 2020/)).toBeOnTheScreen();
+  });
+
+  test('a license past its expiry date is marked as expired', async () => {
+    await openApplicantProfile({ licenses: [{ ...LICENSE, expiresOn: '2020-05-31' }] });
+
+    expect(await screen.findByText(/Expired May 31, 2020/)).toBeOnTheScreen();
   });
 
   test('the Instagram handle opens its page', async () => {
