@@ -45,18 +45,24 @@ export const test = baseTest.extend({
   /** Opens the app in a new browser context, as on a separate phone, signed in as `account` if given. */
   openApp: async ({ backend, browser }, provideFixture) => {
     const contexts = [];
-    await provideFixture(async ({ account, path = '/', storedItems, ...contextOptions } = {}) => {
-      const context = await browser.newContext(contextOptions);
-      contexts.push(context);
-      const sessionItems = account && (await getSessionItems(account));
-      await context.addInitScript(initializePreview, {
-        apiUrl: backend.url,
-        storedItems: { ...storedItems, ...sessionItems },
-      });
-      const page = await context.newPage();
-      await page.goto(backend.previewUrl + path);
-      return page;
-    });
+    await provideFixture(
+      async ({ account, path = '/', storedItems, safeAreaInsets, ...contextOptions } = {}) => {
+        const context = await browser.newContext(contextOptions);
+        contexts.push(context);
+        const sessionItems = account && (await getSessionItems(account));
+        await context.addInitScript(initializePreview, {
+          apiUrl: backend.url,
+          storedItems: { ...storedItems, ...sessionItems },
+        });
+        const page = await context.newPage();
+        if (safeAreaInsets) {
+          const cdpSession = await context.newCDPSession(page);
+          await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+        }
+        await page.goto(backend.previewUrl + path);
+        return page;
+      },
+    );
     await Promise.all(contexts.map((context) => context.close()));
   },
 });

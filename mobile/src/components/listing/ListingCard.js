@@ -60,7 +60,7 @@ export function ListingCard({ listing }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', padding: spacing.sm + spacing.xxs },
+  card: { flexDirection: 'row', padding: spacing.sm },
   photo: { width: '29%', maxWidth: 160, borderRadius: radius.md },
   endedPhoto: { opacity: 0.4 },
   heading: { paddingRight: spacing.xxxl },

@@ -32,7 +32,7 @@ export function OriginPill() {
         style={[styles.pill, { backgroundColor: colors.surface, borderColor: colors.divider }]}
       >
         <Icon name="location" size={18} color="accent" />
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.label}>
+        <Text variant="label" numberOfLines={1} style={styles.label}>
           {label}
         </Text>
         <Icon name="chevron-down" size={16} />
