@@ -5,10 +5,10 @@ import { createFormatters } from '../../src/utils/formatters';
 const { t } = createI18n('en');
 
 test.each([
-  [1.5, 'mi', 'Under 1 mi'],
-  [8, 'mi', '5 mi'],
-  [0, 'km', 'Under 1 km'],
-  [8.4, 'km', '8 km'],
+  [1.5, 'mi', 'Under 1\u00a0mi'],
+  [8, 'mi', '5\u00a0mi'],
+  [0, 'km', 'Under 1\u00a0km'],
+  [8.4, 'km', '8\u00a0km'],
 ])('formatDistance shows %d km in %s as "%s"', (distanceKm, unit, expectedText) => {
   expect(createFormatters({ t, languageTag: 'en-US', unit }).formatDistance(distanceKm)).toBe(expectedText);
 });

@@ -19,7 +19,7 @@ export function UploadList({
   const { t } = useTranslation('media');
   const usedCount = storedCount + uploads.length;
   return (
-    <Column gap="sm">
+    <Column gap="md">
       {uploads.map((upload) => (
         <UploadRow
           key={upload.id}

@@ -15,7 +15,7 @@ export function EmptyState({ icon, title, message, actionLabel, onAction, childr
       <Text color="onSurfaceVariant" align="center" style={styles.message}>
         {message}
       </Text>
-      {actionLabel && <Button label={actionLabel} onPress={onAction} />}
+      {actionLabel && <Button label={actionLabel} onPress={onAction} style={styles.action} />}
       {children}
     </Column>
   );
@@ -24,4 +24,5 @@ export function EmptyState({ icon, title, message, actionLabel, onAction, childr
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
   message: { marginBottom: spacing.sm },
+  action: { minWidth: 160 },
 });
