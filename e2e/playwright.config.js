@@ -26,7 +26,7 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ['--use-fake-device-for-media-stream'] },
   },
   projects: [
     { name: 'preview', testDir: 'support', testMatch: 'exportPreview.setup.js' },

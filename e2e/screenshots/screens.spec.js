@@ -2,16 +2,17 @@ import { createRequire } from 'node:module';
 import AxeBuilder from '@axe-core/playwright';
 import { fillRouteParameters } from '@chairwell/backend/test/support/routeTable.js';
 import { expect } from '@playwright/test';
+import { REGULAR_PHONE, SMALL_PHONE } from '../support/phones.js';
+import { waitForStableScreen } from './pageSteps.js';
 import { test } from './seedFixture.js';
 import { SCREENS } from './tables/index.js';
 
 const require = createRequire(import.meta.url);
 
-const TRANSITION_DURATION_MS = 500;
 const VARIANTS = [
-  { locale: 'en', viewport: { width: 390, height: 844 }, colorSchemes: ['light', 'dark'] },
-  { locale: 'es', viewport: { width: 320, height: 640 }, colorSchemes: ['light'] },
-  { locale: 'vi', viewport: { width: 320, height: 640 }, colorSchemes: ['dark'] },
+  { ...REGULAR_PHONE, locale: 'en', colorSchemes: ['light', 'dark'] },
+  { ...SMALL_PHONE, locale: 'es', colorSchemes: ['light'] },
+  { ...SMALL_PHONE, locale: 'vi', colorSchemes: ['dark'] },
 ];
 
 const EARNINGS_INPUTS = {
@@ -36,14 +37,11 @@ function pressControl(page, name) {
   return button.or(radio).or(tab).first().click();
 }
 
-async function waitForStableScreen(page) {
-  await page.getByRole('heading').first().waitFor();
-  await page.waitForLoadState('networkidle');
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
-  await page.waitForFunction(() =>
-    [...document.images].every((image) => image.complete || image.loading === 'lazy'),
-  );
-  await page.waitForTimeout(TRANSITION_DURATION_MS);
+function runStep(page, locale, step) {
+  if (typeof step === 'function') {
+    return step(page);
+  }
+  return pressControl(page, typeof step === 'string' ? getTranslation(locale, step) : step);
 }
 
 async function expandViewport(page, { width, height }) {
@@ -64,21 +62,22 @@ async function listSeriousViolations(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
 
-for (const { locale, viewport, colorSchemes } of VARIANTS) {
-  for (const { accountName, name, path, prepare, steps = [], isFullLength } of SCREENS) {
+for (const { locale, viewport, safeAreaInsets, colorSchemes } of VARIANTS) {
+  for (const { accountName, name, path, prepare, steps = [], isFullLength, hasProgressBar } of SCREENS) {
     test(`${name} (${locale}) has no serious accessibility violation`, async ({ seed, openApp }) => {
-      const account = seed.accounts[accountName];
-      await account?.api.patch('/me').send({ locale });
       const overrides = await prepare?.(seed);
+      const account = overrides?.account ?? seed.accounts[accountName];
+      await account?.api.patch('/me').send({ locale });
       const page = await openApp({
         account,
         path: fillRouteParameters(overrides?.path ?? path, (idName) => seed.ids[idName]),
         locale: `${locale}-US`,
         viewport,
+        safeAreaInsets,
         storedItems: { ...STORED_ITEMS, ...overrides?.storedItems },
       });
       for (const step of steps) {
-        await pressControl(page, typeof step === 'string' ? getTranslation(locale, step) : step);
+        await runStep(page, locale, step);
       }
       if (isFullLength) {
         await waitForStableScreen(page);
@@ -87,7 +86,7 @@ for (const { locale, viewport, colorSchemes } of VARIANTS) {
 
       for (const colorScheme of colorSchemes) {
         await page.emulateMedia({ colorScheme });
-        await waitForStableScreen(page);
+        await waitForStableScreen(page, { hasProgressBar });
         await page.screenshot({ path: `output/screenshots/${name}-${locale}-${colorScheme}.png` });
         expect.soft(await listSeriousViolations(page)).toEqual([]);
       }

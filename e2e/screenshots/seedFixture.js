@@ -43,12 +43,12 @@ async function findIds({ professional, moderator }) {
 }
 
 export const test = baseTest.extend({
-  /** The seeded marketplace: `accounts` by name, and the `ids` that screen paths refer to. */
+  /** The seeded marketplace: its `backend`, `accounts` by name, and the `ids` that screen paths refer to. */
   seed: [
     async ({ backend }, provideFixture) => {
       await seedMarketplace(backend);
       const accounts = await createAccounts(backend);
-      await provideFixture({ accounts, ids: await findIds(accounts) });
+      await provideFixture({ backend, accounts, ids: await findIds(accounts) });
     },
     { scope: 'worker', timeout: 300_000 },
   ],

@@ -39,6 +39,11 @@ export function createInterviewProposal(owner, application, values) {
   return getBody(owner.api.put(`/applications/${application.id}/interview`).send(proposal));
 }
 
+export function bookFirstProposedTime(professional, { id, interview }) {
+  const request = professional.api.put(`/applications/${id}/interview/time`);
+  return getBody(request.send({ startsAt: interview.proposedTimes[0] }));
+}
+
 /** Returns an application context whose `application.interview` is a pending proposal. */
 export async function createProposalContext(backend, proposalValues) {
   const context = await createApplicationContext(backend, 'viewed');
@@ -49,7 +54,5 @@ export async function createProposalContext(backend, proposalValues) {
 /** Returns an application context whose `application.interview` is scheduled at its first proposed time. */
 export async function createInterviewContext(backend, proposalValues) {
   const context = await createProposalContext(backend, proposalValues);
-  const { id, interview } = context.application;
-  const request = context.professional.api.put(`/applications/${id}/interview/time`);
-  return { ...context, application: await getBody(request.send({ startsAt: interview.proposedTimes[0] })) };
+  return { ...context, application: await bookFirstProposedTime(context.professional, context.application) };
 }

@@ -1,3 +1,34 @@
+import {
+  bookFirstProposedTime,
+  createApplication,
+  createApplicationContext,
+  createInterviewProposal,
+  setApplicationStatus,
+} from '@chairwell/backend/test/factories/applicationFactory.js';
+import {
+  createJobListing,
+  createOwner,
+  deactivateListing,
+} from '@chairwell/backend/test/factories/listingFactory.js';
+import { createProfessional } from '@chairwell/backend/test/factories/profileFactory.js';
+import { createFillStep } from '../pageSteps.js';
+
+async function prepareBookedInterview({ backend }) {
+  // The job is outside the search radius of the other captures.
+  const owner = await createOwner(backend, { distanceKm: 300 });
+  const professional = await createProfessional(backend);
+  const application = await createApplication(professional, await createJobListing(owner));
+  await setApplicationStatus(owner, application, 'viewed');
+  await bookFirstProposedTime(professional, await createInterviewProposal(owner, application));
+  return { account: professional, path: `/applications/${application.id}` };
+}
+
+async function prepareEndedJob({ backend }) {
+  const { professional, owner, listing } = await createApplicationContext(backend);
+  await deactivateListing(owner, listing, 'closed');
+  return { account: professional, path: `/listings/${listing.id}` };
+}
+
 export const HIRING_SCREENS = [
   { name: 'business-setup', accountName: 'withoutBusiness', path: '/', isFullLength: true },
   { name: 'empty-applications', accountName: 'newProfessional', path: '/applications' },
@@ -9,6 +40,14 @@ export const HIRING_SCREENS = [
     path: '/listings/:jobId',
     steps: ['applications:apply.open'],
   },
+  {
+    name: 'discard-changes',
+    accountName: 'professional',
+    path: '/listings/:jobId',
+    steps: ['applications:apply.open', createFillStep('I can start in May.'), 'common:actions.close'],
+  },
+  { name: 'ended-job', prepare: prepareEndedJob },
+  { name: 'booked-interview', prepare: prepareBookedInterview, isFullLength: true },
   { name: 'business-page', accountName: 'professional', path: '/businesses/:businessId' },
   { name: 'applications', accountName: 'professional', path: '/applications' },
   {
@@ -40,6 +79,7 @@ export const HIRING_SCREENS = [
     isFullLength: true,
   },
   { name: 'edit-rental', accountName: 'owner', path: '/listings/:rentalId/edit', isFullLength: true },
+  { name: 'own-job', accountName: 'owner', path: '/listings/:appliedJobId' },
   { name: 'manage-posting', accountName: 'owner', path: '/listings/:appliedJobId/manage' },
   { name: 'extend-posting', accountName: 'owner', path: '/listings/:appliedJobId/manage?action=extend' },
   { name: 'close-posting', accountName: 'owner', path: '/listings/:appliedJobId/manage?action=close' },

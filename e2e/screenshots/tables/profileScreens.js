@@ -1,3 +1,7 @@
+import { grantCameraPermission, waitForStableScreen } from '../pageSteps.js';
+
+const OPEN_CAMERA_STEPS = ['media:addPhotos', 'media:source.camera'];
+
 export const PROFILE_SCREENS = [
   { name: 'profile-setup', accountName: 'withoutProfile', path: '/', isFullLength: true },
   { name: 'empty-profile', accountName: 'newProfessional', path: '/profile' },
@@ -23,7 +27,25 @@ export const PROFILE_SCREENS = [
     name: 'camera-denied',
     accountName: 'professional',
     path: '/edit-portfolio',
-    steps: ['media:addPhotos', 'media:source.camera'],
+    steps: OPEN_CAMERA_STEPS,
+  },
+  {
+    name: 'camera',
+    accountName: 'professional',
+    path: '/edit-portfolio',
+    steps: [grantCameraPermission, ...OPEN_CAMERA_STEPS],
+  },
+  {
+    name: 'camera-review',
+    accountName: 'professional',
+    path: '/edit-portfolio',
+    steps: [grantCameraPermission, ...OPEN_CAMERA_STEPS, waitForStableScreen, 'media:camera.shutter'],
+  },
+  {
+    name: 'pdf-viewer',
+    accountName: 'professional',
+    path: '/profile',
+    steps: [/\.pdf/],
   },
   { name: 'license-sheet', accountName: 'professional', path: '/edit-profile', steps: [/Texas/] },
   {
