@@ -78,6 +78,15 @@ describe('managing a posting', () => {
     expect(await screen.findByText('90 days left')).toBeOnTheScreen();
   });
 
+  test('the link of an expiry reminder opens Extend on a posting that is already open', async () => {
+    const { listing } = await openPosting('active');
+    await screen.findByText('30 days left');
+
+    await act(async () => router.navigate(`/listings/${listing.id}/manage?action=extend`));
+
+    expect(screen.getByRole('heading', { name: 'Extend' })).toBeOnTheScreen();
+  });
+
   test('Extend offers no duration that would shorten the posting', async () => {
     await openPosting('active', '?action=extend');
 

@@ -15,7 +15,7 @@ export default function ManagePostingScreen() {
   return (
     <Screen header={<Header title={t('manage.title')} actions={shareButton} />}>
       <OwnListingView query={listingQuery}>
-        {(listing) => <PostingOverview listing={listing} initialActionName={action} />}
+        {(listing) => <PostingOverview key={action} listing={listing} initialActionName={action} />}
       </OwnListingView>
     </Screen>
   );
