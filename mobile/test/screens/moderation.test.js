@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { backend, factories, setUpBackend } from '../support/backend';
 import { fillField, findHeading, pressButton, selectOption } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -54,9 +54,8 @@ describe('the menu of a listing', () => {
 
     await confirmBlock();
 
-    await waitFor(async () =>
-      expect((await professional.api.get('/blocks')).body.items).toMatchObject([{ blockedId: owner.id }]),
-    );
+    await findHeading('Find your next job');
+    expect((await professional.api.get('/blocks')).body.items).toMatchObject([{ blockedId: owner.id }]);
   });
 
   test('leaves the listing after a block', async () => {
