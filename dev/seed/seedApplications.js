@@ -4,7 +4,7 @@ import {
   setApplicationStatus,
 } from '@chairwell/backend/test/factories/applicationFactory.js';
 import { getBody } from '@chairwell/backend/test/support/getBody.js';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 // One history for each final status, starting with "interview" and "submitted".
 const STATUS_HISTORIES = [

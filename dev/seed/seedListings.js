@@ -2,7 +2,8 @@ import { createAccount } from '@chairwell/backend/test/factories/accountFactory.
 import { createBusiness } from '@chairwell/backend/test/factories/listingFactory.js';
 import { uploadMedia } from '@chairwell/backend/test/factories/mediaFactory.js';
 import { getBody } from '@chairwell/backend/test/support/getBody.js';
-import { addDays, lightFormat } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
 import { renderInterior, renderPortfolioPhoto } from './artwork/renderArtwork.js';
 import { readSeedData } from './readSeedData.js';
 import { TEST_LOGINS, TEST_PASSWORD } from './testLogins.js';

@@ -1,4 +1,5 @@
-import { isEqual, isFuture } from 'date-fns';
+import { isEqual } from 'date-fns/isEqual';
+import { isFuture } from 'date-fns/isFuture';
 import { writeStatusChanges } from '../models/applicationModel.js';
 import { findInterview, replaceInterview, updateInterviewStart } from '../models/interviewModel.js';
 import { findReadableListing } from '../models/listingReadModel.js';

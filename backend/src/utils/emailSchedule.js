@@ -1,4 +1,5 @@
-import { addHours, addMinutes } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
 
 export const DAILY_EMAIL_TYPE = 'saved_search_match';
 export const UNREAD_EMAIL_DELAY_MINUTES = 5;

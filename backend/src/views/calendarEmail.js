@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import ical from 'ical-generator';
 import { getTranslator } from '../i18n/index.js';
 

@@ -1,4 +1,5 @@
-import { addDays, startOfHour } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { startOfHour } from 'date-fns/startOfHour';
 import { getBody } from '../support/getBody.js';
 import { createJobListing, createOwner } from './listingFactory.js';
 import { createProfessional } from './profileFactory.js';
