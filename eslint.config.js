@@ -117,6 +117,10 @@ export default [
           selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
           message: 'Production code has no browser branch. Pass a stand-in adapter from dev/preview.',
         },
+        {
+          selector: "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal",
+          message: 'React Native renders a string only inside Text.',
+        },
       ],
     },
   },

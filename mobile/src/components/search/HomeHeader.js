@@ -40,7 +40,6 @@ export function HomeHeader() {
       <KeywordField />
       <Row>
         <View style={styles.kinds}>
-          {' '}
           <SegmentedControl
             label={t('kindLabel')}
             fill="surface"
@@ -50,7 +49,7 @@ export function HomeHeader() {
           />
         </View>
         {!isNarrowScreen && <OriginPill />}
-      </Row>{' '}
+      </Row>
     </LinearGradient>
   );
 }
