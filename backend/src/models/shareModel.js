@@ -18,13 +18,11 @@ export function findPublishedListing(database, listingId) {
 
 /** Stops counting at `limit`. */
 export async function countVisibleJobs(database, { limit }) {
-  const { jobCount } = await queryRow(
+  const { count } = await queryRow(
     database,
-    sql`
-      SELECT count(*)::int AS job_count
-      FROM (SELECT FROM listings WHERE ${LISTING_IS_VISIBLE_JOB} LIMIT ${limit}) jobs`,
+    sql`SELECT count(*) FROM (SELECT FROM listings WHERE ${LISTING_IS_VISIBLE_JOB} LIMIT ${limit}) jobs`,
   );
-  return jobCount;
+  return count;
 }
 
 /** Lists the visible jobs whose id starts with the hexadecimal `idPrefix`. */
