@@ -20,12 +20,14 @@ test('the acknowledgement identifies the stored message', async () => {
   assert.deepEqual(acknowledgement, { clientId: 'client-1', id, sentAt, sequenceNumber: 1 });
 });
 
-test('markup, accents, emoji and line breaks are stored unchanged', async () => {
+test('markup, accents, emoji and line breaks reach the recipient unchanged', async () => {
   const { professional, owner, conversation } = await createInquiry(backend);
+  const event = waitForEvent(await connectSocket(owner), 'message.new');
   const body = '<b>Chào chị</b> 💅\nIt’s $250?';
 
   await sendMessage(professional, conversation, body);
 
+  assert.equal((await event).body, body);
   assert.equal((await listMessages(owner, conversation))[0].body, body);
 });
 

@@ -25,7 +25,9 @@ function getNativeView(type) {
 test('the tiles replace Apple’s map', () => {
   renderMap();
 
-  expect(getNativeView('UrlTile').props).toMatchObject({
+  const { tileCachePath, tileCacheMaxAge, ...sourceProps } = getNativeView('UrlTile').props;
+
+  expect(sourceProps).toEqual({
     urlTemplate: 'https://chairwell.test/tiles/v1/dark/{z}/{x}/{y}.png',
     shouldReplaceMapContent: true,
     tileSize: 512,

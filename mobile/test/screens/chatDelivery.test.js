@@ -87,6 +87,14 @@ describe('over a connection that drops', () => {
     expect(await screen.findByText('The door code is 1234')).toBeOnTheScreen();
   });
 
+  test('a conversation shows the Offline banner after a cold start without a network', async () => {
+    network.disconnect();
+
+    await restartApp({ path: `/conversations/${conversation.id}` });
+
+    expect(await screen.findByText('Offline')).toBeOnTheScreen();
+  });
+
   test('a block fails a queued message', async () => {
     network.disconnect();
     await composeMessage('Hello?');
