@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Gallery } from 'react-native-zoom-toolkit';
 import { backend, factories, setUpBackend } from '../support/backend';
 import { fillField, findHeading, pressButton } from '../support/interactions';
+import { findMap, panMap } from '../support/map';
 import { renderApp } from '../support/renderApp';
 
 setUpBackend();
@@ -69,6 +71,33 @@ describe('returning from a link', () => {
     await pressButton('Back');
 
     expect(await screen.findByLabelText('Note (optional)')).toHaveDisplayValue('I can start in May.');
+  });
+
+  test('restores the gallery at its last photo', async () => {
+    const account = await factories.createProfessional(backend);
+    await factories.uploadMedia(account, { caption: 'Fade' });
+    await factories.uploadMedia(account, { caption: 'Bob' });
+    await renderApp({ account, path: '/profile' });
+    await pressButton('Fade');
+    await pressButton('Next photo');
+    await openLink('/notifications');
+
+    await pressButton('Back');
+
+    await findHeading('Photo 2 of 2');
+    expect(screen.UNSAFE_getByType(Gallery).props.initialIndex).toBe(1);
+  });
+
+  test('restores the map at the moved pin', async () => {
+    const owner = await factories.createOwner(backend);
+    await renderApp({ account: owner, path: `/businesses/${owner.business.id}/edit` });
+    await pressButton('Move the pin');
+    await panMap({ lat: 30.25, lng: -97.75 });
+    await openLink('/notifications');
+
+    await pressButton('Back');
+
+    expect((await findMap()).props.initialRegion).toMatchObject({ lat: 30.25, lng: -97.75 });
   });
 
   test('keeps the resume detached', async () => {
